@@ -1,0 +1,72 @@
+import type { Entry, PartOfSpeech, Register, Sense } from '../../src/engine/dictionary/entry';
+import {
+  type DictionaryStatistics,
+  encodeEntryLine,
+  FREQUENCY_RADIX,
+  type PackedLexicon,
+  SENSE_SEPARATOR,
+} from '../../src/engine/dictionary/packed-format';
+import { trainSpellingModel } from '../../src/engine/dictionary/spelling-model';
+import { type Language, LANGUAGES } from '../../src/engine/language';
+import {
+  groupByHeadword,
+  type SourceEntry,
+  type SourceRow,
+  splitClassifiers,
+  splitParts,
+} from './source-rows';
+
+const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('');
+
+function createSense(row: SourceRow): Sense {
+  return {
+    ipa: row.ipa,
+    pos: row.pos as PartOfSpeech,
+    key: row.sense || null,
+    classifiers: splitClassifiers(row),
+    register: (row.register || null) as Register | null,
+    standardForm: row.standard || null,
+  };
+}
+
+/** Returns the entries of validated `rows` in the order of their entry ids. */
+export function sortEntries(rows: SourceRow[]): SourceEntry[] {
+  return [...groupByHeadword(rows).values()].sort(([left], [right]) =>
+    left.thai < right.thai ? -1 : 1,
+  );
+}
+
+export function packLexicon(entries: SourceEntry[]): PackedLexicon {
+  return {
+    headwords: joinLines(entries.map(([{ thai }]) => thai)),
+    frequencies: entries
+      .map(([{ frequency }]) => Number(frequency).toString(FREQUENCY_RADIX))
+      .join(''),
+    letterCosts: trainSpellingModel(
+      entries.filter(([{ parts }]) => !parts).map(([{ thai }]) => thai),
+    ),
+    entries: joinLines(
+      entries.map((rows) =>
+        encodeEntryLine({
+          source: rows[0].source,
+          parts: splitParts(rows[0]),
+          senses: rows.map(createSense) as Entry['senses'],
+        }),
+      ),
+    ),
+  };
+}
+
+export function packGlosses(entries: SourceEntry[], language: Language): string {
+  return joinLines(entries.map((rows) => rows.map((row) => row[language]).join(SENSE_SEPARATOR)));
+}
+
+export function countEntries(entries: SourceEntry[]): DictionaryStatistics {
+  const coreEntries = entries.filter(([{ source }]) => source === 'core');
+  const hasAllLanguages = (row: SourceRow) => LANGUAGES.every((language) => row[language]);
+  return {
+    coreEntryCount: coreEntries.length,
+    newsEntryCount: entries.length - coreEntries.length,
+    sevenLanguageEntryCount: coreEntries.filter((rows) => rows.every(hasAllLanguages)).length,
+  };
+}

@@ -1,0 +1,82 @@
+import { analyzeSelection, type GrammarPoint } from '../../engine/analyze';
+import { convertToKatakana } from '../../engine/readings/katakana';
+import type { Selection } from '../../engine/text/selection';
+import { getPartOfSpeech, isUnknownWord, type Token } from '../../engine/token';
+import { getWordLabels } from '../i18n/labels';
+import type { Settings } from '../records/settings';
+import type { Dictionary } from './dictionary-loader';
+import { getTokenMeaning } from './meanings';
+import { createSyllableViews } from './reading-view';
+import type { ExplanationView, GrammarPointView, WordView } from './view-model';
+
+function createWordView(
+  tokens: Token[],
+  tokenIndex: number,
+  dictionary: Dictionary,
+  settings: Settings,
+): WordView {
+  const token = tokens[tokenIndex]!;
+  const labels = getWordLabels(dictionary.language);
+  const pos = getPartOfSpeech(token);
+  const isEstimated = isUnknownWord(token);
+  return {
+    kind: 'word',
+    tokenIndex,
+    surface: token.surface.trim(),
+    katakana: token.ipa && settings.showKatakana ? convertToKatakana(token.ipa) : null,
+    syllables: token.ipa && settings.showIpa ? createSyllableViews(token.ipa) : [],
+    meaning: getTokenMeaning(tokens, tokenIndex, dictionary),
+    caption: isEstimated || !pos ? labels.estimatedReading : labels.partsOfSpeech[pos],
+    isEstimated,
+  };
+}
+
+/** Consecutive tokens without a chip form one inline text. Whitespace alone forms none. */
+function createItems(tokens: Token[], dictionary: Dictionary, settings: Settings) {
+  const items: ExplanationView['items'] = [];
+  let inlineText = '';
+  function flushInlineText() {
+    if (inlineText.trim()) items.push({ kind: 'text', text: inlineText.trim() });
+    inlineText = '';
+  }
+  tokens.forEach((token, tokenIndex) => {
+    if (token.kind === 'text' || (token.kind === 'number' && !token.ipa)) {
+      inlineText += token.surface;
+      return;
+    }
+    flushInlineText();
+    items.push(createWordView(tokens, tokenIndex, dictionary, settings));
+  });
+  flushInlineText();
+  return items;
+}
+
+function createGrammarPointView(
+  { ruleId, tokenIndexes, keyTokenIndexes }: GrammarPoint,
+  tokens: Token[],
+  { glossary }: Dictionary,
+): GrammarPointView {
+  const matchedWords = tokenIndexes.flatMap((tokenIndex, index) => {
+    const word = { text: tokens[tokenIndex]!.surface, isKey: keyTokenIndexes.includes(tokenIndex) };
+    const skippedTokens = tokens.slice((tokenIndexes[index - 1] ?? tokenIndex) + 1, tokenIndex);
+    if (skippedTokens.length === 0) return [word];
+    const isWhitespace = skippedTokens.every(({ surface }) => surface.trim() === '');
+    return [{ text: isWhitespace ? ' ' : ' … ', isKey: false }, word];
+  });
+  return { ruleId, ...glossary.getGrammarText(ruleId), matchedWords };
+}
+
+export function createExplanationView(
+  selection: Selection,
+  dictionary: Dictionary,
+  settings: Settings,
+): ExplanationView {
+  const { tokens, grammarPoints } = analyzeSelection(selection, dictionary.lexicon);
+  return {
+    selection,
+    language: dictionary.language,
+    items: createItems(tokens, dictionary, settings),
+    grammarPoints: grammarPoints.map((point) => createGrammarPointView(point, tokens, dictionary)),
+    machineNote: getWordLabels(dictionary.language).machineNote,
+  };
+}

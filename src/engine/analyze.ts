@@ -1,0 +1,34 @@
+import type { Lexicon } from './dictionary/lexicon';
+import { assignReadings } from './readings/assign-readings';
+import type { Selection } from './text/selection';
+import { isUnknownWord, type Token } from './token';
+import { tokenize } from './tokenize';
+
+export interface GrammarPoint {
+  ruleId: string;
+  /** The matched tokens, in text order. Tokens that a separated pair skips are left out. */
+  tokenIndexes: number[];
+  /** The subset of `tokenIndexes` that carries the grammar. */
+  keyTokenIndexes: number[];
+}
+
+export interface Analysis {
+  tokens: Token[];
+  /** At most five, the most useful first. */
+  grammarPoints: GrammarPoint[];
+  /** The distinct words without an entry, in text order. */
+  unknownWords: string[];
+}
+
+function findUnknownWords(tokens: Token[], isShortened: boolean): string[] {
+  // The last token of a shortened selection may be a fragment of a known word.
+  const completeTokens = isShortened ? tokens.slice(0, -1) : tokens;
+  return [...new Set(completeTokens.filter(isUnknownWord).map(({ word }) => word))];
+}
+
+/** The engine's pipeline. It is pure, synchronous and independent of the explanation language. */
+export function analyzeSelection({ text, isShortened }: Selection, lexicon: Lexicon): Analysis {
+  const tokens = tokenize(text, lexicon);
+  assignReadings(tokens);
+  return { tokens, grammarPoints: [], unknownWords: findUnknownWords(tokens, isShortened) };
+}

@@ -1,0 +1,45 @@
+/** ก to ๎ map to 1 to 78. Symbol 0 is a word's start or end. */
+const SYMBOL_COUNT = 79;
+const THAI_BLOCK_START = 0x0e00;
+export const WORD_EDGE = 0;
+
+/** A cost is stored as one character: its code counts steps of 1 / COST_STEPS from "0". */
+const COST_STEPS = 10;
+const ZERO_COST_CODE = 48;
+const SMOOTHING_COUNT = 0.02;
+
+export const getLetterSymbol = (text: string, index: number) =>
+  text.charCodeAt(index) - THAI_BLOCK_START;
+
+/** A letter bigram model of how much a string looks like one Thai word. */
+export class SpellingModel {
+  constructor(private readonly letterCosts: string) {}
+
+  /** Returns the negative base-10 logarithm of the probability of `symbol` after `previous`. */
+  getCost(previous: number, symbol: number): number {
+    const code = this.letterCosts.charCodeAt(previous * SYMBOL_COUNT + symbol);
+    return (code - ZERO_COST_CODE) / COST_STEPS;
+  }
+}
+
+/** Returns the table of a SpellingModel, counted from `words`. Abbreviations are left out. */
+export function trainSpellingModel(words: string[]): string {
+  const countRows = Array.from({ length: SYMBOL_COUNT }, () =>
+    Array<number>(SYMBOL_COUNT).fill(SMOOTHING_COUNT),
+  );
+  for (const word of words.filter((candidate) => !candidate.includes('.'))) {
+    let previous = WORD_EDGE;
+    for (let index = 0; index <= word.length; index++) {
+      const symbol = index < word.length ? getLetterSymbol(word, index) : WORD_EDGE;
+      countRows[previous]![symbol]! += 1;
+      previous = symbol;
+    }
+  }
+  const encodeRow = (counts: number[]) => {
+    const total = counts.reduce((sum, count) => sum + count);
+    const toCode = (count: number) =>
+      ZERO_COST_CODE + Math.round(-Math.log10(count / total) * COST_STEPS);
+    return String.fromCharCode(...counts.map(toCode));
+  };
+  return countRows.map(encodeRow).join('');
+}

@@ -1,0 +1,15 @@
+import { getSense, type Token } from '../token';
+import { readNumber } from './numbers';
+
+function getReading(token: Token, previous: Token | undefined): string | null {
+  if (token.kind === 'repetition' && previous?.ipa) return previous.ipa;
+  if (token.kind === 'number') return /[๐-๙]/.test(token.surface) ? readNumber(token.word) : null;
+  return getSense(token)?.ipa ?? null;
+}
+
+/** Sets each token's `ipa`. Senses must be selected first, because homographs differ in it. */
+export function assignReadings(tokens: Token[]): void {
+  tokens.forEach((token, index) => {
+    token.ipa = getReading(token, tokens[index - 1]);
+  });
+}

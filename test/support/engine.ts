@@ -1,0 +1,20 @@
+import { builtDictionaryFiles } from '../../scripts/built-dictionary';
+import { createDictionaryLoader } from '../../src/core/explanation/dictionary-loader';
+import { analyzeSelection } from '../../src/engine/analyze';
+
+export const loadDictionary = createDictionaryLoader(builtDictionaryFiles);
+
+/** Runs the engine on the built dictionary. */
+export async function analyzeText(text: string) {
+  const { lexicon } = await loadDictionary('en');
+  return analyzeSelection({ text, isShortened: false }, lexicon);
+}
+
+/** Returns the normalized words of `text`, without whitespace, joined by "·". */
+export async function segmentText(text: string) {
+  const { tokens } = await analyzeText(text);
+  return tokens
+    .map(({ word }) => word.trim())
+    .filter(Boolean)
+    .join('·');
+}
