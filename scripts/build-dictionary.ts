@@ -4,9 +4,11 @@ import path from 'node:path';
 import type { PackedGlossary } from '../src/engine/dictionary/packed-format';
 import { LANGUAGES } from '../src/engine/language';
 import { countEntries, packGlosses, packLexicon, sortEntries } from './dictionary/pack';
-import { readSourceRows } from './dictionary/source-rows';
+import { groupByHeadword, readSourceRows } from './dictionary/source-rows';
 import { validateRows } from './dictionary/validate';
 import { BUILT_DICTIONARY_DIRECTORY, DATA_DIRECTORY } from './paths';
+import { packGrammarTexts } from './rules/pack-grammar-texts';
+import { packRules } from './rules/pack-rules';
 
 function writeJsonFile(name: string, content: unknown): void {
   fs.writeFileSync(path.join(BUILT_DICTIONARY_DIRECTORY, `${name}.json`), JSON.stringify(content));
@@ -18,11 +20,15 @@ function buildDictionary(): void {
   if (errors.length > 0) throw new Error(errors.join('\n'));
 
   const entries = sortEntries(rows);
+  const rules = packRules(DATA_DIRECTORY, groupByHeadword(rows));
   fs.mkdirSync(BUILT_DICTIONARY_DIRECTORY, { recursive: true });
-  writeJsonFile('lexicon', packLexicon(entries));
+  writeJsonFile('lexicon', packLexicon(entries, rules));
   writeJsonFile('statistics', countEntries(entries));
   for (const language of LANGUAGES) {
-    const glossary: PackedGlossary = { glosses: packGlosses(entries, language), grammarTexts: {} };
+    const glossary: PackedGlossary = {
+      glosses: packGlosses(entries, language),
+      grammarTexts: packGrammarTexts(DATA_DIRECTORY, language),
+    };
     writeJsonFile(`glossary-${language}`, glossary);
   }
 }

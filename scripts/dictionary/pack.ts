@@ -4,6 +4,7 @@ import {
   encodeEntryLine,
   FREQUENCY_RADIX,
   type PackedLexicon,
+  type PackedRules,
   SENSE_SEPARATOR,
 } from '../../src/engine/dictionary/packed-format';
 import { trainSpellingModel } from '../../src/engine/dictionary/spelling-model';
@@ -36,8 +37,9 @@ export function sortEntries(rows: SourceRow[]): SourceEntry[] {
   );
 }
 
-export function packLexicon(entries: SourceEntry[]): PackedLexicon {
+export function packLexicon(entries: SourceEntry[], rules: PackedRules): PackedLexicon {
   return {
+    rules,
     headwords: joinLines(entries.map(([{ thai }]) => thai)),
     frequencies: entries
       .map(([{ frequency }]) => Number(frequency).toString(FREQUENCY_RADIX))

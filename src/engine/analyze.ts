@@ -1,16 +1,11 @@
 import type { Lexicon } from './dictionary/lexicon';
 import { assignReadings } from './readings/assign-readings';
+import { findGrammarPoints, type GrammarPoint } from './rules/find-grammar-points';
+import { selectSenses } from './rules/select-senses';
+import { createTerms } from './rules/terms';
 import type { Selection } from './text/selection';
 import { isUnknownWord, type Token } from './token';
 import { tokenize } from './tokenize';
-
-export interface GrammarPoint {
-  ruleId: string;
-  /** The matched tokens, in text order. Tokens that a separated pair skips are left out. */
-  tokenIndexes: number[];
-  /** The subset of `tokenIndexes` that carries the grammar. */
-  keyTokenIndexes: number[];
-}
 
 export interface Analysis {
   tokens: Token[];
@@ -29,6 +24,12 @@ function findUnknownWords(tokens: Token[], isShortened: boolean): string[] {
 /** The engine's pipeline. It is pure, synchronous and independent of the explanation language. */
 export function analyzeSelection({ text, isShortened }: Selection, lexicon: Lexicon): Analysis {
   const tokens = tokenize(text, lexicon);
+  const terms = createTerms(tokens);
+  selectSenses(terms, lexicon.rules);
   assignReadings(tokens);
-  return { tokens, grammarPoints: [], unknownWords: findUnknownWords(tokens, isShortened) };
+  return {
+    tokens,
+    grammarPoints: findGrammarPoints(terms, lexicon),
+    unknownWords: findUnknownWords(tokens, isShortened),
+  };
 }

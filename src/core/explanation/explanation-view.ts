@@ -1,5 +1,6 @@
-import { analyzeSelection, type GrammarPoint } from '../../engine/analyze';
+import { analyzeSelection } from '../../engine/analyze';
 import { convertToKatakana } from '../../engine/readings/katakana';
+import type { GrammarPoint } from '../../engine/rules/find-grammar-points';
 import type { Selection } from '../../engine/text/selection';
 import { getPartOfSpeech, isUnknownWord, type Token } from '../../engine/token';
 import { getWordLabels } from '../i18n/labels';

@@ -1,3 +1,4 @@
+import { RuleSet } from '../rules/rule-set';
 import type { Entry } from './entry';
 import { LineTable } from './line-table';
 import { decodeEntryLine, FREQUENCY_RADIX, type PackedLexicon } from './packed-format';
@@ -14,6 +15,7 @@ export interface HeadwordMatch {
 /** The language-independent part of the dictionary. */
 export class Lexicon {
   readonly spellingModel: SpellingModel;
+  readonly rules: RuleSet;
   private readonly headwords: LineTable;
   private readonly entryLines: LineTable;
   private readonly frequencies: string;
@@ -24,6 +26,7 @@ export class Lexicon {
     this.entryLines = new LineTable(packed.entries);
     this.frequencies = packed.frequencies;
     this.spellingModel = new SpellingModel(packed.letterCosts);
+    this.rules = new RuleSet(packed.rules);
   }
 
   getFrequency(entryId: number): number {

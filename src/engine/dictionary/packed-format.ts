@@ -12,6 +12,16 @@ export interface PackedLexicon {
   entries: string;
   /** The spelling model's table. */
   letterCosts: string;
+  rules: PackedRules;
+}
+
+export interface PackedRules {
+  /** Each class's members, separated by "|". */
+  wordClasses: Record<string, string>;
+  /** By headword, in order of precedence. */
+  senseRules: Record<string, [sense: string, pattern: string][]>;
+  /** By what the pattern's anchor names. */
+  grammarRules: Record<string, [ruleId: string, rank: number, pattern: string][]>;
 }
 
 export interface GrammarText {

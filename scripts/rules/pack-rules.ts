@@ -1,0 +1,95 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { PARTS_OF_SPEECH } from '../../src/engine/dictionary/entry';
+import type { PackedRules } from '../../src/engine/dictionary/packed-format';
+import { PatternCompiler } from '../../src/engine/rules/pattern-syntax';
+import { ANY_HEADWORD } from '../../src/engine/rules/rule-set';
+import type { SourceEntry } from '../dictionary/source-rows';
+import { readTsvFile } from '../tsv';
+
+type Entries = Map<string, SourceEntry>;
+
+export function readGrammarRules(dataDirectory: string) {
+  return readTsvFile(path.join(dataDirectory, 'grammar/rules.tsv'), ['id', 'pattern']);
+}
+
+function readSenseRules(dataDirectory: string) {
+  const directory = path.join(dataDirectory, 'senses');
+  return fs
+    .readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.tsv'))
+    .flatMap((fileName) =>
+      readTsvFile(path.join(directory, fileName), ['thai', 'sense', 'pattern']),
+    );
+}
+
+function readWordClasses(dataDirectory: string): PackedRules['wordClasses'] {
+  const rows = readTsvFile(path.join(dataDirectory, 'grammar/word-classes.tsv'), [
+    'class',
+    'members',
+  ]);
+  return Object.fromEntries(rows.map((row) => [row.class, row.members.replaceAll(' ', '|')]));
+}
+
+function checkSense(thai: string, sense: string, entries: Entries): void {
+  const senses =
+    thai === ANY_HEADWORD
+      ? PARTS_OF_SPEECH
+      : entries.get(thai)?.flatMap((row) => [row.sense, row.pos]);
+  if (!senses) throw new Error(`"${thai}" is not a headword`);
+  if (!sense || !senses.some((name) => name === sense))
+    throw new Error(`"${thai}" has no sense "${sense}"`);
+}
+
+function checkPattern(pattern: string, compiler: PatternCompiler, entries: Entries): void {
+  compiler.compilePattern(pattern);
+  for (const [, thai = '', sense = ''] of pattern.matchAll(/([ก-๎.]+):([\w-]+)/g)) {
+    checkSense(thai, sense, entries);
+  }
+}
+
+/** A grammar rule is filed under each word, part of speech or token kind that its anchor names. */
+function getAnchorKey(atom: string): string {
+  if (/^(any$|[_%:])/.test(atom)) throw new Error(`the anchor "${atom}" is too general`);
+  return atom === 'year' ? 'number' : atom.replace(/:.*/, '');
+}
+
+/** Validates and packs the sense and grammar rules. Throws with the file and line of each error. */
+export function packRules(dataDirectory: string, entries: Entries): PackedRules {
+  const wordClasses = readWordClasses(dataDirectory);
+  const compiler = new PatternCompiler(wordClasses);
+  const rules: PackedRules = { wordClasses, senseRules: {}, grammarRules: {} };
+  const errors: string[] = [];
+
+  function forEachRule<Row extends { location: string; pattern: string }>(
+    rows: Row[],
+    packRow: (row: Row) => void,
+  ) {
+    for (const row of rows) {
+      try {
+        checkPattern(row.pattern, compiler, entries);
+        packRow(row);
+      } catch (error) {
+        errors.push(`${row.location}: ${(error as Error).message}`);
+      }
+    }
+  }
+
+  forEachRule(readSenseRules(dataDirectory), ({ thai, sense, pattern }) => {
+    for (const headword of thai.split(' ')) {
+      checkSense(headword, sense, entries);
+      (rules.senseRules[headword] ??= []).push([sense, pattern]);
+    }
+  });
+  const grammarRows = readGrammarRules(dataDirectory);
+  forEachRule(grammarRows, ({ id, pattern }) => {
+    const rank = grammarRows.findIndex((row) => row.id === id);
+    for (const anchorKey of new Set(compiler.getAnchorAtoms(pattern).map(getAnchorKey))) {
+      (rules.grammarRules[anchorKey] ??= []).push([id, rank, pattern]);
+    }
+  });
+
+  if (errors.length > 0) throw new Error(errors.join('\n'));
+  return rules;
+}
