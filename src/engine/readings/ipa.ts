@@ -3,7 +3,7 @@ export const TONES = ['mid', 'low', 'falling', 'high', 'rising'] as const;
 export type Tone = (typeof TONES)[number];
 
 /** The combining mark that each tone puts on the first vowel letter. */
-export const TONE_MARKS: Record<Tone, string> = {
+const TONE_MARKS: Record<Tone, string> = {
   mid: '',
   low: '\u0300',
   falling: '\u0302',
@@ -29,6 +29,11 @@ const VOWELS_WITHOUT_CODA: Record<string, string[]> = {
   j: ['i', 'e', 'ɛ', 'ia'],
   w: ['u', 'ɯ', 'o', 'ɔ', 'ua', 'ɯa'],
 };
+
+export const isValidCoda = (vowel: string, coda: string) =>
+  !VOWELS_WITHOUT_CODA[coda]?.includes(vowel);
+const isOpenAndShort = ({ vowel, isLong, coda }: Syllable) =>
+  coda === '' && !isLong && vowel.length === 1;
 
 export const splitWords = (ipa: string) => ipa.split(' ');
 export const splitSyllables = (ipa: string) => ipa.split(/[. ]/);
@@ -57,15 +62,24 @@ export function parseSyllable(text: string): Syllable {
   return syllable;
 }
 
+export function formatWord(syllables: Syllable[]): string {
+  const texts = syllables.map(
+    ({ onset, vowel, isLong, coda, tone }) =>
+      onset + vowel.charAt(0) + TONE_MARKS[tone] + vowel.slice(1) + (isLong ? 'ː' : '') + coda,
+  );
+  const glottalStop = syllables.slice(-1).some(isOpenAndShort) ? 'ʔ' : '';
+  return (texts.join('.') + glottalStop).normalize('NFC');
+}
+
 function findSyllableError(text: string, isWordFinal: boolean): string | null {
   const syllable = matchSyllable(text);
   if (!syllable) return 'is not onset + vowel + optional coda';
   const { vowel, isLong, coda } = syllable;
-  if (VOWELS_WITHOUT_CODA[coda]?.includes(vowel)) return `has coda ${coda} after ${vowel}`;
+  if (!isValidCoda(vowel, coda)) return `has coda ${coda} after ${vowel}`;
   if (coda === 'ʔ' && (!isWordFinal || isLong)) {
     return 'has coda ʔ, which only follows a word-final short vowel';
   }
-  if (isWordFinal && coda === '' && !isLong && vowel.length === 1) {
+  if (isWordFinal && isOpenAndShort(syllable)) {
     return 'needs coda ʔ after a word-final short vowel';
   }
   return null;
