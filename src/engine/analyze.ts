@@ -1,5 +1,6 @@
 import type { Lexicon } from './dictionary/lexicon';
 import { assignReadings } from './readings/assign-readings';
+import { convertBuddhistYears } from './rules/buddhist-years';
 import { findGrammarPoints, type GrammarPoint } from './rules/find-grammar-points';
 import { selectSenses } from './rules/select-senses';
 import { createTerms } from './rules/terms';
@@ -26,6 +27,7 @@ export function analyzeSelection({ text, isShortened }: Selection, lexicon: Lexi
   const tokens = tokenize(text, lexicon);
   const terms = createTerms(tokens);
   selectSenses(terms, lexicon.rules);
+  convertBuddhistYears(terms, lexicon.rules);
   assignReadings(tokens);
   return {
     tokens,

@@ -5,7 +5,7 @@ export type TokenKind =
   | 'word'
   /** A Thai word without an entry. */
   | 'unknown'
-  /** A personal name without an entry, after a title. */
+  /** A personal name after a title. When it is also a headword, that entry gives its reading. */
   | 'name'
   /** Thai or Arabic digits. */
   | 'number'
@@ -40,6 +40,6 @@ export function getPartOfSpeech(token: Token): PartOfSpeech | null {
 }
 
 /** True for a Thai word or name without an entry. Its reading is an estimate. */
-export function isUnknownWord({ kind }: Token): boolean {
-  return kind === 'unknown' || kind === 'name';
+export function isUnknownWord({ kind, entry }: Token): boolean {
+  return kind === 'unknown' || (kind === 'name' && !entry);
 }

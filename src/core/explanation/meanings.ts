@@ -1,4 +1,5 @@
 import type { Entry } from '../../engine/dictionary/entry';
+import { NAME_SENSE_KEY } from '../../engine/segmentation/names';
 import type { Token } from '../../engine/token';
 import { getWordLabels } from '../i18n/labels';
 import type { Dictionary } from './dictionary-loader';
@@ -38,8 +39,10 @@ export function getTokenMeaning(
   if (kind === 'repetition' && previous?.ipa) {
     return createMeaningView(labels.formatRepetition(previous.word), language);
   }
+  if (kind === 'name' && entry?.senses[senseIndex]?.key !== NAME_SENSE_KEY) {
+    return createMeaningView(labels.name, language);
+  }
   if (entry) return getSenseMeaning(entry, senseIndex, dictionary);
-  if (kind === 'name') return createMeaningView(labels.name, language);
   if (kind === 'number') {
     const text = westernYear === undefined ? word : labels.formatBuddhistYear(word, westernYear);
     return createMeaningView(text, language);

@@ -1,5 +1,4 @@
 const THAI_ZERO_CODE = 0x0e50;
-const BUDDHIST_ERA_OFFSET = 543;
 const DIGIT_READINGS = 'sǔːn nɯ̀ŋ sɔ̌ːŋ sǎːm sìː hâː hòk tɕèt pɛ̀ːt kâːw'.split(' ');
 /** Indexed by the power of ten. */
 const POWER_READINGS = ['', 'sìp', 'rɔ́ːj', 'pʰan', 'mɯ̀ːn', 'sɛ̌ːn'];
@@ -10,11 +9,6 @@ const DECIMAL_NUMBER = /^(0|[1-9]\d{0,2}(?:,\d{3}){1,4}|[1-9]\d{0,14})(?:\.(\d+)
 
 export function convertToArabicDigits(text: string): string {
   return text.replace(/[๐-๙]/g, (digit) => String(digit.charCodeAt(0) - THAI_ZERO_CODE));
-}
-
-/** Returns the Western year for a plausible Buddhist Era year, otherwise null. */
-export function convertBuddhistYear(digits: string): number | null {
-  return /^[12]\d{3}$/.test(digits) ? Number(digits) - BUDDHIST_ERA_OFFSET : null;
 }
 
 const readDigits = (digits: string) => [...digits].map((digit) => DIGIT_READINGS[Number(digit)]!);

@@ -22,7 +22,7 @@ function getAnchorKeys(term: Term): Set<string> {
 
 /** Returns copies of `terms` with compounds split. The tokens' displayed senses stay as they are. */
 function createGrammarTerms(terms: Term[], lexicon: Lexicon): Term[] {
-  const splitTerms = splitCompounds(terms, lexicon.rules.splitCompounds, lexicon);
+  const splitTerms = splitCompounds(terms, lexicon.rules.getWords('@split'), lexicon);
   if (splitTerms.length === terms.length) return terms;
   const copies = splitTerms.map((term) => ({ ...term, token: { ...term.token } }));
   selectSenses(copies, lexicon.rules);

@@ -4,8 +4,6 @@ import { type Pattern, PatternCompiler } from './pattern-syntax';
 
 /** Stands for every headword in a sense rule. */
 export const ANY_HEADWORD = '*';
-/** The word class of the compounds whose parts keep their grammar, such as ไม่ได้. */
-const SPLIT_COMPOUNDS_CLASS = '@split';
 
 export interface SenseRule {
   senseIndex: number;
@@ -32,15 +30,14 @@ function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () =
 
 /** The sense and grammar rules. Each is compiled when a text first needs it. */
 export class RuleSet {
-  readonly splitCompounds: Set<string>;
   private readonly compiler: PatternCompiler;
+  private readonly wordSets = new Map<string, Set<string>>();
   private readonly patterns = new Map<string, Pattern>();
   private readonly senseRules = new Map<string, SenseRule[]>();
   private readonly grammarRules = new Map<string, GrammarRule[]>();
 
   constructor(private readonly packed: PackedRules) {
     this.compiler = new PatternCompiler(packed.wordClasses);
-    this.splitCompounds = new Set(this.compiler.expandAtoms(SPLIT_COMPOUNDS_CLASS));
   }
 
   /** Returns the entry's own rules, then the general rules for its parts of speech. */
@@ -69,7 +66,15 @@ export class RuleSet {
     );
   }
 
-  private getPattern(source: string): Pattern {
+  getWords(wordClass: string): Set<string> {
+    return getOrCreate(
+      this.wordSets,
+      wordClass,
+      () => new Set(this.compiler.expandAtoms(wordClass)),
+    );
+  }
+
+  getPattern(source: string): Pattern {
     return getOrCreate(this.patterns, source, () => this.compiler.compilePattern(source));
   }
 }

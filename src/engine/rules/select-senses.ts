@@ -9,7 +9,7 @@ const PASS_COUNT = 2;
 export function selectSenses(terms: Term[], rules: RuleSet): void {
   for (let pass = 0; pass < PASS_COUNT; pass++) {
     terms.forEach(({ token }, index) => {
-      if (!token.entry || token.entry.senses.length === 1) return;
+      if (token.kind !== 'word' || !token.entry || token.entry.senses.length === 1) return;
       const rule = rules
         .getSenseRules(token.entry)
         .find(({ pattern }) => matchPattern(pattern, terms, index));

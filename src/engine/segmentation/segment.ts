@@ -16,7 +16,7 @@ const COSTS = {
   /** Added to the spelling model's cost of the letters. */
   unknownWord: 4,
   unknownAbbreviation: 11,
-  symbol: 5,
+  symbol: 3,
   missingFinalDot: 2,
   /** มากกก */
   stretchedLetter: 2,
@@ -69,11 +69,19 @@ export function segmentRun(text: string, lexicon: Lexicon): Segment[] {
   const { spellingModel } = lexicon;
   const lattice = new Lattice(findPossibleBoundaries(text));
   const repetitionEnds = findRepetitionEnds(text);
+  // An abbreviation at the end of a run is often typed without its final dot.
+  const lookupText = `${text}.`;
   const getHeadwordCost = (entryId: number) => COSTS.headword - lexicon.getFrequency(entryId) / 2;
 
   function addHeadwords(start: number): void {
-    for (const { entryId, end } of lexicon.findHeadwordsAt(text, start)) {
+    for (const { entryId, end } of lexicon.findHeadwordsAt(lookupText, start)) {
       const cost = getHeadwordCost(entryId);
+      if (end > text.length) {
+        const isSingleLetter = end - start === 2;
+        if (!isSingleLetter)
+          lattice.addSegment(start, text.length, entryId, cost + COSTS.missingFinalDot);
+        continue;
+      }
       lattice.addSegment(start, end, entryId, cost);
       if (SYMBOLS.includes(text[end - 1]!)) continue;
       // The last of the repeated letters may belong to the next word.

@@ -1,0 +1,148 @@
+import type { Entry, PartOfSpeech } from '../dictionary/entry';
+import type { Lexicon } from '../dictionary/lexicon';
+import { isClusterBoundary } from '../text/clusters';
+import type { Span } from './span';
+
+/** The key of a dictionary sense that is a personal name. */
+export const NAME_SENSE_KEY = 'name';
+
+const MAX_GIVEN_NAME_LENGTH = 14;
+const MAX_SURNAME_LENGTH = 22;
+const MAX_RARE_FREQUENCY = 8;
+const LONG_WORD_LENGTH = 6;
+
+/**
+ * Names are built from short nouns, adjectives and verbs of good omen. From these frequencies on,
+ * a word belongs to the sentence instead.
+ */
+function getSentenceWordFrequency(pos: PartOfSpeech, isLong: boolean): number {
+  if (pos === 'adjective' || pos === 'numeral') return 13;
+  if (pos === 'noun' || pos === 'classifier') return isLong ? 9 : 14;
+  if (pos === 'verb') return isLong ? 8 : 12;
+  return 10;
+}
+
+const isListedName = (entry: Entry | null) =>
+  entry?.senses.some(({ key }) => key === NAME_SENSE_KEY);
+const isRareWord = ({ entry }: Span) =>
+  isListedName(entry) || (entry?.frequency ?? 0) <= MAX_RARE_FREQUENCY;
+const isThaiWord = (span: Span | undefined) => span?.kind === 'word' || span?.kind === 'unknown';
+const getLength = (spans: Span[]) => (spans.at(-1)?.end ?? 0) - (spans[0]?.start ?? 0);
+
+class NameMerger {
+  constructor(
+    private readonly spans: Span[],
+    private readonly text: string,
+    private readonly lexicon: Lexicon,
+  ) {}
+
+  mergeNameAfter(index: number): void {
+    this.separateTitle(index);
+    const title = this.spans[index];
+    const next = this.spans[index + 1];
+    if (
+      this.isInClass(title, '@kinship-title') &&
+      next &&
+      (next.kind === 'unknown' || isListedName(next.entry))
+    ) {
+      this.replaceByName([next]);
+    }
+    if (!this.isInClass(title, '@title')) return;
+
+    const nameIndex = this.skipSpace(index + 1);
+    const givenName = this.findNameAt(nameIndex, MAX_GIVEN_NAME_LENGTH);
+    if (givenName.length === 0) return;
+    const nameEndIndex = nameIndex + givenName.length;
+    const surnameIndex = this.skipSpace(nameEndIndex);
+    const surname =
+      surnameIndex > nameEndIndex ? this.findNameAt(surnameIndex, MAX_SURNAME_LENGTH) : [];
+    // นาง is also "she", so that common words after it need a surname to count as a name.
+    const isSentence =
+      this.isInClass(title, '@pronoun-title') &&
+      !givenName.some(isRareWord) &&
+      surname.length === 0;
+    if (isSentence) return;
+    this.replaceByName(givenName);
+    if (surname.length > 0) this.replaceByName(surname);
+  }
+
+  private isInClass(span: Span | undefined, wordClass: string): boolean {
+    return this.lexicon.rules.getWords(wordClass).has(span?.entry?.thai ?? '');
+  }
+
+  private isSentenceWord(span: Span): boolean {
+    const { entry } = span;
+    if (!entry || isListedName(entry)) return false;
+    if (this.isInClass(span, '@title|@after-name')) return true;
+    const isLong = entry.thai.length >= LONG_WORD_LENGTH;
+    return entry.frequency >= getSentenceWordFrequency(entry.senses[0].pos, isLong);
+  }
+
+  private skipSpace(index: number): number {
+    return /[ \u00A0]/.test(this.text.charAt(this.spans[index]?.start ?? -1)) ? index + 1 : index;
+  }
+
+  /** Returns the adjacent words from `index` on that can form a name of at most `maxLength`. */
+  private findNameAt(index: number, maxLength: number): Span[] {
+    const run: Span[] = [];
+    while (getLength(run) <= maxLength) {
+      const span = this.spans[index + run.length];
+      // A stray letter inside a name is text, as in โชติ|ก|เสถียร.
+      const isLetter = run.length > 0 && /[ก-ฮ]/.test(this.text.charAt(span?.start ?? -1));
+      if (!span || !(isThaiWord(span) || isLetter)) break;
+      run.push(span);
+    }
+    // A sentence word does not end a name when a word without an entry follows it in the run.
+    const lastUnknownIndex =
+      getLength(run) <= maxLength ? run.findLastIndex(({ entry }) => !entry) : -1;
+    const endIndex = run.findIndex(
+      (span, spanIndex) =>
+        (spanIndex === 0 || spanIndex > lastUnknownIndex) && this.isSentenceWord(span),
+    );
+    const name = endIndex === -1 ? run : run.slice(0, endIndex);
+    return getLength(name) <= maxLength ? name : [];
+  }
+
+  private replaceByName(name: Span[]): void {
+    const { start } = name[0]!;
+    const { end } = name.at(-1)!;
+    const entry = this.lexicon.findEntry(this.text.slice(start, end));
+    this.spans.splice(this.spans.indexOf(name[0]!), name.length, {
+      kind: 'name',
+      start,
+      end,
+      entry,
+    });
+  }
+
+  /** The segmenter can put a name's first letters into its title: นายก|ฤษฎา for นาย|กฤษฎา. */
+  private separateTitle(index: number): void {
+    const span = this.spans[index]!;
+    const next = this.spans[index + 1];
+    if (span.kind !== 'unknown' && next?.kind !== 'unknown') return;
+    const match = this.lexicon
+      .findHeadwordsAt(this.text, span.start)
+      .findLast(({ entryId }) =>
+        this.lexicon.rules.getWords('@title').has(this.lexicon.getEntry(entryId).thai),
+      );
+    if (!match || !isClusterBoundary(this.text, match.end) || match.end >= span.end) return;
+    if (span.entry && span.end - match.end > 2) return;
+    this.spans.splice(
+      index,
+      1,
+      {
+        kind: 'word',
+        start: span.start,
+        end: match.end,
+        entry: this.lexicon.getEntry(match.entryId),
+      },
+      { kind: 'unknown', start: match.end, end: span.end, entry: null },
+    );
+  }
+}
+
+/** Merges the words of each personal name that follows a title. It changes `spans` in place. */
+export function mergeNames(spans: Span[], text: string, lexicon: Lexicon): void {
+  const merger = new NameMerger(spans, text, lexicon);
+  for (let index = 0; index < spans.length; index++) merger.mergeNameAfter(index);
+}
