@@ -9,16 +9,15 @@ export const NAME_SENSE_KEY = 'name';
 const MAX_GIVEN_NAME_LENGTH = 14;
 const MAX_SURNAME_LENGTH = 22;
 const MAX_RARE_FREQUENCY = 8;
-const LONG_WORD_LENGTH = 6;
 
 /**
  * Names are built from short nouns, adjectives and verbs of good omen. From these frequencies on,
  * a word belongs to the sentence instead.
  */
-function getSentenceWordFrequency(pos: PartOfSpeech, isLong: boolean): number {
+function getSentenceWordFrequency(pos: PartOfSpeech, isPolysyllabic: boolean): number {
   if (pos === 'adjective' || pos === 'numeral') return 13;
-  if (pos === 'noun' || pos === 'classifier') return isLong ? 9 : 14;
-  if (pos === 'verb') return isLong ? 8 : 12;
+  if (pos === 'noun' || pos === 'classifier') return isPolysyllabic ? 9 : 14;
+  if (pos === 'verb') return isPolysyllabic ? 8 : 12;
   return 10;
 }
 
@@ -72,10 +71,10 @@ class NameMerger {
 
   private isSentenceWord(span: Span): boolean {
     const { entry } = span;
-    if (!entry || isListedName(entry)) return false;
+    if (!entry || isListedName(entry) || this.isInClass(span, '@name-element')) return false;
     if (this.isInClass(span, '@title|@after-name')) return true;
-    const isLong = entry.thai.length >= LONG_WORD_LENGTH;
-    return entry.frequency >= getSentenceWordFrequency(entry.senses[0].pos, isLong);
+    const isPolysyllabic = entry.senses[0].ipa.includes('.');
+    return entry.frequency >= getSentenceWordFrequency(entry.senses[0].pos, isPolysyllabic);
   }
 
   private skipSpace(index: number): number {
