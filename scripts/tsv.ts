@@ -6,6 +6,7 @@ import { type Info, parse } from 'csv-parse/sync';
 export type TsvRow<Column extends string> = Record<Column, string> & {
   /** The file and line, for error messages. */
   location: string;
+  fileName: string;
 };
 
 /** Reads a tab-separated file whose header row must name every one of `columns`. */
@@ -29,8 +30,20 @@ export function readTsvFile<Column extends string>(
       throw new Error(`${location}: expected ${columnNames.length} fields, got ${record.length}`);
     }
     const fields = columns.map((column) => [column, record[columnNames.indexOf(column)] ?? '']);
-    return { ...Object.fromEntries(fields), location };
+    return { ...Object.fromEntries(fields), location, fileName: path.basename(filePath) };
   });
+}
+
+/** Reads every .tsv file of `directory`, in the order of their names. */
+export function readTsvDirectory<Column extends string>(
+  directory: string,
+  columns: readonly Column[],
+) {
+  return fs
+    .readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.tsv'))
+    .sort()
+    .flatMap((fileName) => readTsvFile(path.join(directory, fileName), columns));
 }
 
 function parseRecords(filePath: string, displayPath: string) {

@@ -1,9 +1,8 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import type { EntrySource } from '../../src/engine/dictionary/entry';
 import { LANGUAGES } from '../../src/engine/language';
-import { readTsvFile, type TsvRow } from '../tsv';
+import { readTsvDirectory, readTsvFile, type TsvRow } from '../tsv';
 
 const COLUMNS = [
   'thai',
@@ -21,7 +20,6 @@ const COLUMNS = [
 /** One sense, as written in a source file. */
 export type SourceRow = TsvRow<(typeof COLUMNS)[number]> & {
   source: EntrySource;
-  fileName: string;
 };
 
 /** The rows of one headword, commonest sense first. */
@@ -32,19 +30,11 @@ export const splitClassifiers = ({ classifier }: SourceRow) =>
   classifier ? classifier.split(/ ?, ?/) : [];
 
 export function readSourceRows(dictionaryDirectory: string): SourceRow[] {
-  const readRows = (source: EntrySource, directory: string, fileName: string) =>
-    readTsvFile(path.join(directory, fileName), COLUMNS).map((row) => ({
-      ...row,
-      source,
-      fileName,
-    }));
-  const coreDirectory = path.join(dictionaryDirectory, 'core');
+  const coreRows = readTsvDirectory(path.join(dictionaryDirectory, 'core'), COLUMNS);
+  const newsRows = readTsvFile(path.join(dictionaryDirectory, 'news.tsv'), COLUMNS);
   return [
-    ...fs
-      .readdirSync(coreDirectory)
-      .filter((fileName) => fileName.endsWith('.tsv'))
-      .flatMap((fileName) => readRows('core', coreDirectory, fileName)),
-    ...readRows('news', dictionaryDirectory, 'news.tsv'),
+    ...coreRows.map((row) => ({ ...row, source: 'core' as const })),
+    ...newsRows.map((row) => ({ ...row, source: 'news' as const })),
   ];
 }
 

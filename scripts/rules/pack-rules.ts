@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import path from 'node:path';
 
 import { PARTS_OF_SPEECH } from '../../src/engine/dictionary/entry';
@@ -6,7 +5,7 @@ import type { PackedRules } from '../../src/engine/dictionary/packed-format';
 import { PatternCompiler } from '../../src/engine/rules/pattern-syntax';
 import { ANY_HEADWORD } from '../../src/engine/rules/rule-set';
 import type { SourceEntry } from '../dictionary/source-rows';
-import { readTsvFile } from '../tsv';
+import { readTsvDirectory, readTsvFile } from '../tsv';
 
 type Entries = Map<string, SourceEntry>;
 
@@ -15,21 +14,20 @@ export function readGrammarRules(dataDirectory: string) {
 }
 
 function readSenseRules(dataDirectory: string) {
-  const directory = path.join(dataDirectory, 'senses');
-  return fs
-    .readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.tsv'))
-    .flatMap((fileName) =>
-      readTsvFile(path.join(directory, fileName), ['thai', 'sense', 'pattern']),
-    );
+  return readTsvDirectory(path.join(dataDirectory, 'senses'), ['thai', 'sense', 'pattern']);
 }
 
 function readWordClasses(dataDirectory: string): PackedRules['wordClasses'] {
-  const rows = readTsvFile(path.join(dataDirectory, 'grammar/word-classes.tsv'), [
+  const wordClasses: PackedRules['wordClasses'] = {};
+  for (const row of readTsvDirectory(path.join(dataDirectory, 'word-classes'), [
     'class',
     'members',
-  ]);
-  return Object.fromEntries(rows.map((row) => [row.class, row.members.replaceAll(' ', '|')]));
+  ])) {
+    if (row.class in wordClasses)
+      throw new Error(`${row.location}: duplicate class "${row.class}"`);
+    wordClasses[row.class] = row.members.replaceAll(' ', '|');
+  }
+  return wordClasses;
 }
 
 function checkSense(thai: string, sense: string, entries: Entries): void {

@@ -50,7 +50,7 @@ function compileAtom(atom: string): TermTest {
   throw new Error(`unknown pattern atom "${atom}"`);
 }
 
-/** Compiles patterns over the word classes of data/grammar/word-classes.tsv. */
+/** Compiles patterns over the word classes of data/word-classes. */
 export class PatternCompiler {
   private readonly testsBySource = new Map<string, TermTest>();
 
