@@ -19,7 +19,7 @@ const DEFAULT_SCENARIO: TranslationScenario = {
 
 export const getFakeModelKey = (language: Language) => `fakeModel:${language}`;
 
-async function sleep(delayMs: number): Promise<void> {
+export async function sleep(delayMs: number): Promise<void> {
   if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
