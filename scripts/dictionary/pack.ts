@@ -17,6 +17,9 @@ import {
   splitParts,
 } from './source-rows';
 
+const LOANWORD_WEIGHT = 8;
+const MAX_RARE_FREQUENCY = 7;
+
 const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('');
 
 function createSense(row: SourceRow): Sense {
@@ -28,6 +31,18 @@ function createSense(row: SourceRow): Sense {
     register: (row.register || null) as Register | null,
     standardForm: row.standard || null,
   };
+}
+
+/**
+ * Words without an entry resemble the dictionary's rare simple words, and above all its loanwords
+ * and foreign names, which are the entries whose Japanese gloss is in katakana.
+ */
+function listTrainingWords(entries: SourceEntry[]): string[] {
+  return entries.flatMap(([{ thai, parts, frequency, ja }]) => {
+    if (parts) return [];
+    if (/^[ァ-ー]{3}/.test(ja)) return Array<string>(LOANWORD_WEIGHT).fill(thai);
+    return Number(frequency) <= MAX_RARE_FREQUENCY ? thai : [];
+  });
 }
 
 /** Returns the entries of validated `rows` in the order of their entry ids. */
@@ -44,9 +59,7 @@ export function packLexicon(entries: SourceEntry[], rules: PackedRules): PackedL
     frequencies: entries
       .map(([{ frequency }]) => Number(frequency).toString(FREQUENCY_RADIX))
       .join(''),
-    letterCosts: trainSpellingModel(
-      entries.filter(([{ parts }]) => !parts).map(([{ thai }]) => thai),
-    ),
+    letterCosts: trainSpellingModel(listTrainingWords(entries)),
     entries: joinLines(
       entries.map((rows) =>
         encodeEntryLine({

@@ -17,10 +17,11 @@ const RUN = new RegExp(
   'g',
 );
 /** A symbol, or one letter alone or repeated, as in a list marker or a slip of the finger. */
-const NON_WORD = /^(?:[.ฯๆ]|([ก-ฮ])\1*[.์]?)$/;
+const NON_WORD = /^(?:[.ฯ]|([ก-ฮ])\1*[.์]?)$/;
 
 function getKind(spelling: string, entry: Entry | null): TokenKind {
-  if (entry) return entry.thai === 'ๆ' ? 'repetition' : 'word';
+  if (spelling === 'ๆ') return 'repetition';
+  if (entry) return 'word';
   return NON_WORD.test(spelling) ? 'text' : 'unknown';
 }
 
@@ -33,8 +34,8 @@ function continuesSpan(previous: Span, kind: TokenKind, spelling: string): boole
 function findThaiSpans(run: string, offset: number, lexicon: Lexicon): Span[] {
   const spans: Span[] = [];
   for (const { start, end, entryId } of segmentRun(run, lexicon)) {
-    const entry = entryId === null ? null : lexicon.getEntry(entryId);
     const spelling = run.slice(start, end);
+    const entry = entryId === null ? lexicon.findEntry(spelling) : lexicon.getEntry(entryId);
     const kind = getKind(spelling, entry);
     const previous = spans.at(-1);
     if (previous && continuesSpan(previous, kind, spelling)) previous.end = offset + end;

@@ -91,12 +91,15 @@ class NameMerger {
       if (!span || !(isThaiWord(span) || isLetter)) break;
       run.push(span);
     }
-    // A sentence word does not end a name when a word without an entry follows it in the run.
-    const lastUnknownIndex =
-      getLength(run) <= maxLength ? run.findLastIndex(({ entry }) => !entry) : -1;
+    const isShortRun = getLength(run) <= maxLength;
+    const lastUnknownIndex = run.findLastIndex(({ entry }) => !entry);
+    // Inside a run of a name's length, a noun or a word before an unknown one is part of the name.
+    const isInsideName = ({ entry }: Span, spanIndex: number) =>
+      isShortRun &&
+      spanIndex > 0 &&
+      (spanIndex < lastUnknownIndex || entry?.senses[0].pos === 'noun');
     const endIndex = run.findIndex(
-      (span, spanIndex) =>
-        (spanIndex === 0 || spanIndex > lastUnknownIndex) && this.isSentenceWord(span),
+      (span, spanIndex) => this.isSentenceWord(span) && !isInsideName(span, spanIndex),
     );
     const name = endIndex === -1 ? run : run.slice(0, endIndex);
     return getLength(name) <= maxLength ? name : [];

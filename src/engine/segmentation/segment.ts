@@ -1,59 +1,28 @@
-import type { Lexicon } from '../dictionary/lexicon';
+import type { HeadwordMatch, Lexicon } from '../dictionary/lexicon';
 import { getLetterSymbol, WORD_EDGE } from '../dictionary/spelling-model';
 import { findPossibleBoundaries } from './boundaries';
-
-/** A span of a Thai run: a headword, or with `entryId` null an unknown word or a symbol. */
-export interface Segment {
-  start: number;
-  end: number;
-  entryId: number | null;
-}
+import { Lattice, type Segment } from './lattice';
 
 /** Costs are negative base-10 logarithms of probabilities, so the likeliest path is the cheapest. */
 const COSTS = {
   /** For a headword of frequency 0. Each frequency step subtracts 0.5. */
-  headword: 9.5,
+  headword: 9.6,
   /** Added to the spelling model's cost of the letters. */
-  unknownWord: 4,
-  unknownAbbreviation: 11,
+  unknownWord: 2.4,
+  /** For each function word, such as และ, that an unknown word would contain. */
+  containedFunctionWord: 2,
+  unknownAbbreviation: 10,
   symbol: 3,
   missingFinalDot: 2,
   /** มากกก */
   stretchedLetter: 2,
   /** มากก, where the extra letter more often starts the next word. */
-  doubledLetter: 5,
+  doubledLetter: 3.5,
 };
+const MIN_FUNCTION_WORD_FREQUENCY = 12;
+const MIN_FUNCTION_WORD_LENGTH = 3;
 const SYMBOLS = '.ฯๆ';
 const UNKNOWN_ABBREVIATION = /[ก-ฮ]{1,5}\.(?:[ก-ฮ]{1,3}\.){0,4}/y;
-
-/** The cheapest known segmentation of the text up to each index. */
-class Lattice {
-  private readonly costs: number[];
-  private readonly lastSegments: Segment[] = [];
-
-  constructor(private readonly boundaries: boolean[]) {
-    this.costs = boundaries.map((_, index) => (index === 0 ? 0 : Infinity));
-  }
-
-  getCost(index: number): number {
-    return this.costs[index]!;
-  }
-
-  addSegment(start: number, end: number, entryId: number | null, cost: number): void {
-    const pathCost = this.getCost(start) + cost;
-    if (!this.boundaries[end] || pathCost >= this.getCost(end)) return;
-    this.costs[end] = pathCost;
-    this.lastSegments[end] = { start, end, entryId };
-  }
-
-  getCheapestPath(): Segment[] {
-    const path: Segment[] = [];
-    for (let end = this.costs.length - 1; end > 0; end = this.lastSegments[end]!.start) {
-      path.push(this.lastSegments[end]!);
-    }
-    return path.reverse();
-  }
-}
 
 /** For each index of `text`, the index at which the run of that character ends. */
 function findRepetitionEnds(text: string): number[] {
@@ -64,70 +33,99 @@ function findRepetitionEnds(text: string): number[] {
   return ends;
 }
 
+class RunSegmenter {
+  private readonly lattice: Lattice;
+  private readonly repetitionEnds: number[];
+  /** Only the cheapest unknown word that reaches an index can be on the best path past it. */
+  private unknownWord = { start: 0, cost: Infinity };
+
+  constructor(
+    private readonly text: string,
+    private readonly lexicon: Lexicon,
+  ) {
+    this.lattice = new Lattice(findPossibleBoundaries(text));
+    this.repetitionEnds = findRepetitionEnds(text);
+  }
+
+  findSegments(): Segment[] {
+    const { text, lattice } = this;
+    // An abbreviation at the end of a run is often typed without its final dot.
+    const lookupText = `${text}.`;
+    for (let index = 0; index < text.length; index++) {
+      const isReachable = lattice.getCost(index) < Infinity;
+      const matches = isReachable ? this.lexicon.findHeadwordsAt(lookupText, index) : [];
+      for (const match of matches) this.addHeadword(index, match);
+      if (isReachable) this.addUnknownAbbreviation(index);
+      if (SYMBOLS.includes(text.charAt(index))) {
+        lattice.addSegment(index, index + 1, null, COSTS.symbol);
+        this.unknownWord.cost = Infinity;
+      } else {
+        this.extendUnknownWord(
+          index,
+          matches.some((match) => this.isFunctionWord(index, match)),
+        );
+      }
+    }
+    return lattice.getCheapestPath();
+  }
+
+  private addHeadword(start: number, { entryId, end }: HeadwordMatch): void {
+    const { text, lattice } = this;
+    const cost = COSTS.headword - this.lexicon.getFrequency(entryId) / 2;
+    if (end > text.length) {
+      const isSingleLetter = start === text.length - 1;
+      if (!isSingleLetter)
+        lattice.addSegment(start, text.length, entryId, cost + COSTS.missingFinalDot);
+      return;
+    }
+    lattice.addSegment(start, end, entryId, cost);
+
+    const repetitionEnd = this.repetitionEnds[end - 1]!;
+    if (repetitionEnd === end || SYMBOLS.includes(text.charAt(end - 1))) return;
+    // The last of the repeated letters may start the next word.
+    for (const stretchedEnd of [repetitionEnd, repetitionEnd - 1]) {
+      const extraCost = stretchedEnd === end + 1 ? COSTS.doubledLetter : COSTS.stretchedLetter;
+      lattice.addSegment(start, stretchedEnd, entryId, cost + extraCost);
+    }
+  }
+
+  private addUnknownAbbreviation(start: number): void {
+    UNKNOWN_ABBREVIATION.lastIndex = start;
+    if (!UNKNOWN_ABBREVIATION.test(this.text)) return;
+    this.lattice.addSegment(start, UNKNOWN_ABBREVIATION.lastIndex, null, COSTS.unknownAbbreviation);
+  }
+
+  private isFunctionWord(start: number, { entryId, end }: HeadwordMatch): boolean {
+    return (
+      end - start >= MIN_FUNCTION_WORD_LENGTH &&
+      this.lattice.isBoundary(end) &&
+      this.lexicon.getFrequency(entryId) >= MIN_FUNCTION_WORD_FREQUENCY
+    );
+  }
+
+  /** Adds the letter at `index` to the open unknown word, or starts a cheaper one there. */
+  private extendUnknownWord(index: number, startsFunctionWord: boolean): void {
+    const { text, lattice, unknownWord } = this;
+    const { spellingModel } = this.lexicon;
+    const symbol = getLetterSymbol(text, index);
+    if (unknownWord.cost < Infinity) {
+      unknownWord.cost += spellingModel.getCost(getLetterSymbol(text, index - 1), symbol);
+    }
+    const newWordCost = COSTS.unknownWord + spellingModel.getCost(WORD_EDGE, symbol);
+    if (
+      lattice.getCost(index) + newWordCost <
+      lattice.getCost(unknownWord.start) + unknownWord.cost
+    ) {
+      unknownWord.start = index;
+      unknownWord.cost = newWordCost;
+    }
+    if (startsFunctionWord) unknownWord.cost += COSTS.containedFunctionWord;
+    const endCost = spellingModel.getCost(symbol, WORD_EDGE);
+    lattice.addSegment(unknownWord.start, index + 1, null, unknownWord.cost + endCost);
+  }
+}
+
 /** Splits a run of normalized Thai letters, dots, ฯ and ๆ along its likeliest path. */
 export function segmentRun(text: string, lexicon: Lexicon): Segment[] {
-  const { spellingModel } = lexicon;
-  const lattice = new Lattice(findPossibleBoundaries(text));
-  const repetitionEnds = findRepetitionEnds(text);
-  // An abbreviation at the end of a run is often typed without its final dot.
-  const lookupText = `${text}.`;
-  const getHeadwordCost = (entryId: number) => COSTS.headword - lexicon.getFrequency(entryId) / 2;
-
-  function addHeadwords(start: number): void {
-    for (const { entryId, end } of lexicon.findHeadwordsAt(lookupText, start)) {
-      const cost = getHeadwordCost(entryId);
-      if (end > text.length) {
-        const isSingleLetter = end - start === 2;
-        if (!isSingleLetter)
-          lattice.addSegment(start, text.length, entryId, cost + COSTS.missingFinalDot);
-        continue;
-      }
-      lattice.addSegment(start, end, entryId, cost);
-      if (SYMBOLS.includes(text[end - 1]!)) continue;
-      // The last of the repeated letters may belong to the next word.
-      for (const stretchedEnd of [repetitionEnds[end - 1]!, repetitionEnds[end - 1]! - 1]) {
-        if (stretchedEnd <= end) continue;
-        const extraCost = stretchedEnd === end + 1 ? COSTS.doubledLetter : COSTS.stretchedLetter;
-        lattice.addSegment(start, stretchedEnd, entryId, cost + extraCost);
-      }
-    }
-  }
-
-  function addAbbreviations(start: number): void {
-    UNKNOWN_ABBREVIATION.lastIndex = start;
-    if (UNKNOWN_ABBREVIATION.test(text)) {
-      lattice.addSegment(start, UNKNOWN_ABBREVIATION.lastIndex, null, COSTS.unknownAbbreviation);
-    }
-  }
-
-  // Only the cheapest unknown word that reaches an index can be on the best path past it.
-  let unknownStart = 0;
-  let unknownCost = Infinity;
-  function extendUnknownWord(index: number): void {
-    const symbol = getLetterSymbol(text, index);
-    const newWordCost = COSTS.unknownWord + spellingModel.getCost(WORD_EDGE, symbol);
-    if (unknownCost < Infinity) {
-      unknownCost += spellingModel.getCost(getLetterSymbol(text, index - 1), symbol);
-    }
-    if (lattice.getCost(index) + newWordCost < lattice.getCost(unknownStart) + unknownCost) {
-      unknownStart = index;
-      unknownCost = newWordCost;
-    }
-    const endCost = spellingModel.getCost(symbol, WORD_EDGE);
-    lattice.addSegment(unknownStart, index + 1, null, unknownCost + endCost);
-  }
-
-  for (let index = 0; index < text.length; index++) {
-    if (lattice.getCost(index) < Infinity) {
-      addHeadwords(index);
-      addAbbreviations(index);
-    }
-    if (SYMBOLS.includes(text[index]!)) {
-      lattice.addSegment(index, index + 1, null, COSTS.symbol);
-      unknownCost = Infinity;
-    } else {
-      extendUnknownWord(index);
-    }
-  }
-  return lattice.getCheapestPath();
+  return new RunSegmenter(text, lexicon).findSegments();
 }

@@ -21,6 +21,7 @@ const SOUNDS_BY_FINAL_LETTER: Record<VowelSpelling['finalLetter'], Record<string
     'เ-็': 'e',
     'แ-็': 'ɛ',
     'เ-ิ': 'ɤː',
+    'เ-็อ': 'ɤ',
     '-': 'o',
   },
   optional: {
