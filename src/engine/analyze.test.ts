@@ -100,7 +100,17 @@ describe('for any text', () => {
     },
     {
       weight: 3,
-      arbitrary: fc.constantFrom('นาย', 'น.ส.', 'มาก', 'ไม่ได้', 'ที่', 'พ.ศ.', 'constructor'),
+      arbitrary: fc.constantFrom(
+        'นาย',
+        'น.ส.',
+        'มาก',
+        'ไม่ได้',
+        'ที่',
+        'พ.ศ.',
+        'ร์',
+        'ๆ',
+        'constructor',
+      ),
     },
     {
       weight: 3,

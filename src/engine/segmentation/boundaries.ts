@@ -4,7 +4,7 @@ import { isClusterBoundary } from '../text/clusters';
 const INSIDE_SYLLABLE = new RegExp(
   [
     // A silenced consonant.
-    '(?=[ก-ฮ][ิุ]?์)',
+    '(?<=[^.ฯๆ])(?=[ก-ฮ][ิุ]?์)',
     // The final consonant that mai han-akat requires.
     '(?<=ั[่-๋]?)(?=[ก-ฮ](?![ะ-ฺ็-๎]))',
     // The last letter of the vowels เ-ีย and -ือ.
@@ -19,6 +19,6 @@ export function findPossibleBoundaries(text: string): boolean[] {
   const boundaries = Array.from({ length: text.length + 1 }, (_, index) =>
     isClusterBoundary(text, index),
   );
-  for (const { index } of text.matchAll(INSIDE_SYLLABLE)) boundaries[index] = index === 0;
+  for (const { index } of text.matchAll(INSIDE_SYLLABLE)) boundaries[index] = false;
   return boundaries;
 }
