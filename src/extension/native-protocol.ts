@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { languageSchema } from '../core/records/schemas';
 
-const languageRequestEntries = { language: languageSchema };
+/** `models` lists the ML Kit models that `language` requires, so the handler needs no such rule. */
+const languageRequestEntries = { language: languageSchema, models: v.array(v.string()) };
 
 /**
  * The requests that the background page sends to the native handler, and their results.
