@@ -11,7 +11,16 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['build', 'ios', '**/dist', '**/.expo', 'targets/SafariExtension/assets'] },
+  {
+    ignores: [
+      'build',
+      'ios',
+      '**/dist',
+      '**/.expo',
+      'targets/SafariExtension/assets',
+      'dev/public/article',
+    ],
+  },
   expoConfig,
   {
     ignores: ['**/*.test.{ts,tsx}'],

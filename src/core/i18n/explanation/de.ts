@@ -37,6 +37,14 @@ export const de: typeof en = {
     classifier: 'Zählwort',
     standardForm: 'Standardform',
     madeOf: 'Besteht aus',
+    preparingModel: 'Übersetzungsmodell wird für Safari vorbereitet…',
+    modelDownloadFailed: 'Safari konnte das Modell nicht laden. WLAN ist erforderlich.',
+    explainInApp: 'In App erklären',
+    openAppFailed: 'Die App konnte nicht geöffnet werden.',
+    showAll: 'Alles anzeigen',
+    resizePanel: 'Größe des Fensters ändern',
+    extensionDescription:
+      'Markiere thailändischen Text und sieh Aussprache, Bedeutung und Grammatik direkt auf deinem Gerät.',
   },
   word: {
     notInDictionary: 'Nicht im Wörterbuch',

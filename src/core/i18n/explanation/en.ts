@@ -36,6 +36,14 @@ export const en = {
     classifier: 'Classifier',
     standardForm: 'Standard form',
     madeOf: 'Made of',
+    preparingModel: 'Preparing the translation model for Safari…',
+    modelDownloadFailed: 'Safari could not download the translation model. It needs Wi-Fi.',
+    explainInApp: 'Explain in app',
+    openAppFailed: 'The app could not be opened.',
+    showAll: 'Show all',
+    resizePanel: 'Resize the panel',
+    extensionDescription:
+      'Select Thai text to see its readings, meanings and grammar, all on your device.',
   },
   /** This and the keys below are in the explanation language. */
   word: {

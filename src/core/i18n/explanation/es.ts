@@ -37,6 +37,14 @@ export const es: typeof en = {
     classifier: 'Clasificador',
     standardForm: 'Forma estándar',
     madeOf: 'Se compone de',
+    preparingModel: 'Preparando el modelo de traducción para Safari…',
+    modelDownloadFailed: 'Safari no pudo descargar el modelo. Se necesita Wi-Fi.',
+    explainInApp: 'Ver en la app',
+    openAppFailed: 'No se pudo abrir la app.',
+    showAll: 'Mostrar todo',
+    resizePanel: 'Cambiar el tamaño del panel',
+    extensionDescription:
+      'Selecciona texto en tailandés para ver su pronunciación, significado y gramática, en tu dispositivo.',
   },
   word: {
     notInDictionary: 'No está en el diccionario',

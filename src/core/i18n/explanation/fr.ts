@@ -38,6 +38,14 @@ export const fr: typeof en = {
     classifier: 'Classificateur',
     standardForm: 'Forme standard',
     madeOf: 'Composé de',
+    preparingModel: 'Préparation du modèle de traduction pour Safari…',
+    modelDownloadFailed: 'Safari n’a pas pu télécharger le modèle. Le Wi-Fi est requis.',
+    explainInApp: 'Voir dans l’app',
+    openAppFailed: 'Impossible d’ouvrir l’app.',
+    showAll: 'Tout afficher',
+    resizePanel: 'Redimensionner le panneau',
+    extensionDescription:
+      'Sélectionnez du thaï pour voir sa prononciation, son sens et sa grammaire, sur votre appareil.',
   },
   word: {
     notInDictionary: 'Absent du dictionnaire',

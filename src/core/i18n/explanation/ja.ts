@@ -37,6 +37,14 @@ export const ja: typeof en = {
     classifier: '類別詞',
     standardForm: '正式な形',
     madeOf: '語の構成',
+    preparingModel: 'Safari用の翻訳モデルを準備しています…',
+    modelDownloadFailed: 'Safari用の翻訳モデルをダウンロードできませんでした。Wi-Fiが必要です。',
+    explainInApp: 'アプリで解説',
+    openAppFailed: 'アプリを開けませんでした。',
+    showAll: 'すべて表示',
+    resizePanel: 'パネルの大きさを変更',
+    extensionDescription:
+      'タイ語を選択すると、読み方・意味・文法を表示します。処理はすべて端末内で行われます。',
   },
   word: {
     notInDictionary: '辞書にない語',

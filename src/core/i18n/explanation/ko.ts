@@ -37,6 +37,13 @@ export const ko: typeof en = {
     classifier: '분류사',
     standardForm: '표준 표기',
     madeOf: '구성',
+    preparingModel: 'Safari용 번역 모델을 준비하는 중…',
+    modelDownloadFailed: 'Safari에서 번역 모델을 다운로드하지 못했습니다. Wi-Fi가 필요합니다.',
+    explainInApp: '앱에서 해설',
+    openAppFailed: '앱을 열지 못했습니다.',
+    showAll: '모두 보기',
+    resizePanel: '패널 크기 조절',
+    extensionDescription: '태국어를 선택하면 발음, 뜻, 문법을 기기에서 바로 보여 줍니다.',
   },
   word: {
     notInDictionary: '사전에 없음',

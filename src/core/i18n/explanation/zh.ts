@@ -37,6 +37,13 @@ export const zh: typeof en = {
     classifier: '量词',
     standardForm: '标准写法',
     madeOf: '构词',
+    preparingModel: '正在为 Safari 准备翻译模型…',
+    modelDownloadFailed: 'Safari 无法下载翻译模型，请连接 Wi-Fi。',
+    explainInApp: '在 App 中解析',
+    openAppFailed: '无法打开 App。',
+    showAll: '显示全部',
+    resizePanel: '调整面板大小',
+    extensionDescription: '选中泰语文本，即可查看读音、词义和语法，全部在设备上完成。',
   },
   word: {
     notInDictionary: '词典未收录',

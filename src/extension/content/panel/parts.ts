@@ -1,0 +1,56 @@
+import type { MeaningView, SyllableView } from '../../../core/explanation/view-model';
+import { type Child, createButton, createElement } from '../overlay/dom';
+import type { PanelModel } from '../panel-model';
+import type { GetLabel, LabelKey } from '../services';
+
+/** What each part of the panel needs to render and to act. */
+export interface PanelContext {
+  model: PanelModel;
+  getLabel: GetLabel;
+}
+
+export function createThaiText(className: string, ...children: Child[]): HTMLElement {
+  return createElement('span', { class: className, lang: 'th' }, ...children);
+}
+
+export function createKatakana(katakana: string | null): Child {
+  return katakana && createElement('span', { class: 'katakana', lang: 'ja' }, katakana);
+}
+
+export function createIpa(syllables: SyllableView[]): Child {
+  const children = syllables.flatMap(({ separator, ipa, tone }) => [
+    separator,
+    createElement('span', `tone-${tone}`, ipa),
+  ]);
+  return syllables.length > 0 && createElement('span', 'ipa', ...children);
+}
+
+export function createMeaning({ language, note }: MeaningView, text: string): Child[] {
+  return [
+    createElement('span', { class: 'meaning', lang: language }, text),
+    note && createElement('span', 'caption', note),
+  ];
+}
+
+export function createSection(title: string, ...children: Child[]): HTMLElement {
+  return createElement('section', {}, createElement('h3', {}, title), ...children);
+}
+
+/** A small capsule button. `data-key` lets the panel restore the focus after a render. */
+export function createAction(
+  { getLabel }: PanelContext,
+  labelKey: LabelKey,
+  onActivate: () => unknown,
+  className = 'action',
+): HTMLElement {
+  return createButton({ class: className, 'data-key': labelKey }, onActivate, getLabel(labelKey));
+}
+
+export function createAttribution({ getLabel }: PanelContext): HTMLElement {
+  return createElement(
+    'p',
+    'attribution caption',
+    createElement('span', {}, getLabel('machineTranslationNote')),
+    createElement('span', {}, getLabel('googleAttribution')),
+  );
+}
