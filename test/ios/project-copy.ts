@@ -16,13 +16,20 @@ export function readText(relativePath) {
 
 /** Runs a package's command in the copy, and returns its output. */
 export function runCommand(...commandArguments) {
-  // Jest sets NODE_ENV to "test", which would change how Babel compiles the bundle.
-  const { NODE_ENV, JEST_WORKER_ID, ...environment } = process.env;
+  const env = {
+    ...process.env,
+    APPLE_TEAM_ID: TEAM_ID,
+    IOS_BUNDLE_ID: BUNDLE_ID,
+    CI: '1',
+    // Jest sets these, and they would change how Babel compiles the bundle.
+    NODE_ENV: undefined,
+    JEST_WORKER_ID: undefined,
+  };
   return execFileSync('npx', ['--no', '--', ...commandArguments], {
     cwd: resolvePath(),
     encoding: 'utf8',
     stdio: 'pipe',
     maxBuffer: Infinity,
-    env: { ...environment, APPLE_TEAM_ID: TEAM_ID, IOS_BUNDLE_ID: BUNDLE_ID, CI: '1' },
+    env,
   });
 }

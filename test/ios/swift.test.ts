@@ -19,14 +19,23 @@ const parseSwift = (source) => parse('swift', source).root();
 const listCaptures = (source, pattern) => [...source.matchAll(pattern)].map((match) => match[1]);
 
 describe('syntax', () => {
-  const listErrors = (source) => findNodes(parseSwift(source), 'ERROR').map((node) => node.text());
+  /** The parser recovers from a missing token by inserting an empty node instead of an ERROR. */
+  function listErrors(node) {
+    if (node.kind() === 'ERROR' || node.text() === '') {
+      return [`${node.kind()} at line ${node.range().start.line + 1}`];
+    }
+    return node.children().flatMap(listErrors);
+  }
 
-  test('the parser reports a syntax error', () => {
-    expect(listErrors('func run( { let = }')).not.toEqual([]);
-  });
+  test.each(['func run( { let = }', 'func run() { close(file }', 'enum Store { static let id = 1'])(
+    'the parser rejects %s',
+    (source) => {
+      expect(listErrors(parseSwift(source))).not.toEqual([]);
+    },
+  );
 
   test.each(swiftPaths)('%s parses', (swiftPath) => {
-    expect(listErrors(readText(swiftPath))).toEqual([]);
+    expect(listErrors(parseSwift(readText(swiftPath)))).toEqual([]);
   });
 });
 
