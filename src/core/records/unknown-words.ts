@@ -6,7 +6,7 @@ import { timestampSchema } from './schemas';
 import { createWrite, type RecordDefinition } from './snapshot';
 import { runTransaction, updateRecord } from './transaction';
 
-const MAX_OPERATION_ID_COUNT = 200;
+const MAX_OPERATION_ID_COUNT = 256;
 
 const unknownWordSchema = v.object({
   word: v.string(),
