@@ -31,13 +31,14 @@ function readWordClasses(dataDirectory: string): PackedRules['wordClasses'] {
 }
 
 function checkSense(thai: string, sense: string, entries: Entries): void {
-  const senses =
+  const senses: readonly string[] | undefined =
     thai === ANY_HEADWORD
       ? PARTS_OF_SPEECH
       : entries.get(thai)?.flatMap((row) => [row.sense, row.pos]);
   if (!senses) throw new Error(`"${thai}" is not a headword`);
-  if (!sense || !senses.some((name) => name === sense))
-    throw new Error(`"${thai}" has no sense "${sense}"`);
+  for (const name of sense.split('|')) {
+    if (!name || !senses.includes(name)) throw new Error(`"${thai}" has no sense "${name}"`);
+  }
 }
 
 function checkPattern(pattern: string, compiler: PatternCompiler, entries: Entries): void {

@@ -1,7 +1,13 @@
 import type { Lexicon } from '../dictionary/lexicon';
 import { type MatchedTerm, matchPattern } from './match-pattern';
 import { selectSenses } from './select-senses';
-import { getStandardWord, getTermPartOfSpeech, splitCompounds, type Term } from './terms';
+import {
+  getLastPart,
+  getStandardWord,
+  getTermPartOfSpeech,
+  splitCompounds,
+  type Term,
+} from './terms';
 
 export const MAX_GRAMMAR_POINT_COUNT = 5;
 
@@ -15,14 +21,14 @@ export interface GrammarPoint {
 
 function getAnchorKeys(term: Term): Set<string> {
   const { word, kind, entry } = term.token;
-  const partKeys = entry?.parts.length ? [`${entry.parts[0]}-`, `-${entry.parts.at(-1)}`] : [];
+  const partKeys = [`${entry?.parts[0] ?? ''}-`, `-${getLastPart(term) ?? ''}`];
   const wordKeys = entry ? [word, getStandardWord(term)] : [kind];
   return new Set([...wordKeys, getTermPartOfSpeech(term), ...partKeys]);
 }
 
 /** Returns copies of `terms` with compounds split. The tokens' displayed senses stay as they are. */
 function createGrammarTerms(terms: Term[], lexicon: Lexicon): Term[] {
-  const splitTerms = splitCompounds(terms, lexicon.rules.getWords('@split'), lexicon);
+  const splitTerms = splitCompounds(terms, lexicon.rules.getTermTest('@split'), lexicon);
   if (splitTerms.length === terms.length) return terms;
   const copies = splitTerms.map((term) => ({ ...term, token: { ...term.token } }));
   selectSenses(copies, lexicon.rules);

@@ -10,44 +10,72 @@ export interface MatchedTerm {
   isKey: boolean;
 }
 
-/** Matches `elements` on one side of the anchor. `step` is 1 after it and -1 before it. */
-function matchSide(elements: Element[], terms: Term[], anchorIndex: number, step: 1 | -1) {
-  /** `lastIndex` is the last term consumed. Only a gap lets the next term be in another clause. */
-  function matchFrom(
-    elementIndex: number,
-    lastIndex: number,
-    mayLeaveClause: boolean,
-  ): MatchedTerm[] | null {
-    const element = elements[elementIndex];
-    if (!element) return [];
-    const candidate = terms[lastIndex + step];
-    const isSameClause = candidate?.clauseIndex === terms[lastIndex]!.clauseIndex;
-    const term = isSameClause || mayLeaveClause ? candidate : undefined;
-    const matchRest = () => matchFrom(elementIndex + 1, lastIndex, mayLeaveClause);
+/** The elements on one side of the anchor. `step` is 1 after it and -1 before it. */
+interface Side {
+  elements: Element[];
+  terms: Term[];
+  step: 1 | -1;
+}
 
-    switch (element.type) {
-      case 'clauseEdge':
-        return isSameClause ? null : matchFrom(elementIndex + 1, lastIndex, true);
-      case 'not':
-        return term && element.test(term) ? null : matchRest();
-      case 'term': {
-        const rest =
-          term && element.test(term) && matchFrom(elementIndex + 1, lastIndex + step, false);
-        if (rest) return [{ term, isKey: element.isKey }, ...rest];
-        return element.isOptional ? matchRest() : null;
-      }
-      case 'gap':
-        for (let length = 0; length <= MAX_GAP_LENGTH; length++) {
-          const gapEnd = lastIndex + length * step;
-          const isInClause = terms[gapEnd]?.clauseIndex === terms[lastIndex]!.clauseIndex;
-          if (!terms[gapEnd] || !(isInClause || element.isAcrossClauses)) break;
-          const rest = matchFrom(elementIndex + 1, gapEnd, element.isAcrossClauses);
-          if (rest) return rest;
-        }
-        return null;
+/** `lastIndex` is the last term consumed. The next may be in another clause if `mayLeaveClause`. */
+function matchFrom(
+  side: Side,
+  elementIndex: number,
+  lastIndex: number,
+  mayLeaveClause: boolean,
+): MatchedTerm[] | null {
+  const { elements, terms, step } = side;
+  if (elementIndex === elements.length) return [];
+  const element = elements[elementIndex]!;
+  const nextElementIndex = elementIndex + 1;
+  const term = getNextTerm(side, lastIndex, mayLeaveClause);
+
+  switch (element.type) {
+    case 'clauseEdge':
+      if (getNextTerm(side, lastIndex, false)) return null;
+      return matchFrom(side, nextElementIndex, lastIndex, true);
+    case 'not':
+      if (term && element.test(term)) return null;
+      return matchFrom(side, nextElementIndex, lastIndex, mayLeaveClause);
+    case 'term': {
+      const rest =
+        term && element.test(term) && matchFrom(side, nextElementIndex, lastIndex + step, false);
+      if (rest) return [{ term, isKey: element.isKey }, ...rest];
+      if (!element.isOptional) return null;
+      return matchFrom(side, nextElementIndex, lastIndex, mayLeaveClause);
     }
+    case 'repetition':
+      for (let length = 0; length <= MAX_GAP_LENGTH; length++) {
+        const end = lastIndex + length * step;
+        const mayLeave = mayLeaveClause && length === 0;
+        const rest = matchFrom(side, nextElementIndex, end, mayLeave);
+        if (rest) {
+          const repeatedTerms = Array.from({ length }, (_, offset) => ({
+            term: terms[lastIndex + (offset + 1) * step]!,
+            isKey: false,
+          }));
+          return [...repeatedTerms, ...rest];
+        }
+        const nextTerm = getNextTerm(side, end, mayLeave);
+        if (!nextTerm || !element.test(nextTerm)) break;
+      }
+      return null;
+    case 'gap':
+      for (let length = 0; length <= MAX_GAP_LENGTH; length++) {
+        const end = lastIndex + length * step;
+        const rest = matchFrom(side, nextElementIndex, end, element.isAcrossClauses);
+        if (rest) return rest;
+        if (!getNextTerm(side, end, element.isAcrossClauses)) break;
+      }
+      return null;
   }
-  return matchFrom(0, anchorIndex, false);
+}
+
+function getNextTerm({ terms, step }: Side, lastIndex: number, mayLeaveClause: boolean) {
+  const index = lastIndex + step;
+  if (index < 0 || index >= terms.length) return null;
+  const term = terms[index]!;
+  return mayLeaveClause || term.clauseIndex === terms[lastIndex]!.clauseIndex ? term : null;
 }
 
 function hasCue(cue: TermTest, terms: Term[], anchorIndex: number): boolean {
@@ -65,8 +93,10 @@ export function matchPattern(
   anchorIndex: number,
 ): MatchedTerm[] | null {
   const anchor = terms[anchorIndex]!;
-  const after = pattern.anchor(anchor) && matchSide(pattern.after, terms, anchorIndex, 1);
-  const before = after && matchSide(pattern.before, terms, anchorIndex, -1);
+  if (!pattern.anchor(anchor)) return null;
+  const after = matchFrom({ elements: pattern.after, terms, step: 1 }, 0, anchorIndex, false);
+  const before =
+    after && matchFrom({ elements: pattern.before, terms, step: -1 }, 0, anchorIndex, false);
   if (!before || !pattern.cues.every((cue) => hasCue(cue, terms, anchorIndex))) return null;
   return [...before.reverse(), { term: anchor, isKey: true }, ...after];
 }

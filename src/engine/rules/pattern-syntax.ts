@@ -1,6 +1,6 @@
-import { PARTS_OF_SPEECH } from '../dictionary/entry';
+import { PARTS_OF_SPEECH, type Sense } from '../dictionary/entry';
 import { getSense } from '../token';
-import { getStandardWord, getTermPartOfSpeech, type Term } from './terms';
+import { getLastPart, getStandardWord, getTermPartOfSpeech, type Term } from './terms';
 
 // docs/rules.md defines the pattern language.
 
@@ -8,6 +8,7 @@ export type TermTest = (term: Term) => boolean;
 
 export type Element =
   | { type: 'term'; test: TermTest; isOptional: boolean; isKey: boolean }
+  | { type: 'repetition'; test: TermTest }
   | { type: 'not'; test: TermTest }
   | { type: 'clauseEdge' }
   | { type: 'gap'; isAcrossClauses: boolean };
@@ -24,6 +25,8 @@ export interface Pattern {
 const THAI_WORD = /^[ก-๎.]+$/;
 const isPartOfSpeech = (name: string) => PARTS_OF_SPEECH.some((pos) => pos === name);
 const isAnchor = (source: string) => source === '_' || source.startsWith('[');
+const matchAnyTerm: TermTest = () => true;
+const isExclusion = (atom: string) => atom.startsWith('!');
 const stripBrackets = (source: string) => source.replace(/^\[(.*)\]$/, '$1');
 
 function compileAtom(atom: string): TermTest {
@@ -33,7 +36,7 @@ function compileAtom(atom: string): TermTest {
       (word === '' || term.token.word === word || getStandardWord(term) === word) &&
       (getSense(term.token)?.key === sense || getTermPartOfSpeech(term) === sense);
   }
-  if (atom === '_' || atom === 'any') return () => true;
+  if (atom === 'any') return matchAnyTerm;
   if (isPartOfSpeech(atom)) return (term) => getTermPartOfSpeech(term) === atom;
   if (['name', 'number', 'unknown'].includes(atom)) return ({ token }) => token.kind === atom;
   if (atom === 'year')
@@ -45,9 +48,24 @@ function compileAtom(atom: string): TermTest {
   if (THAI_WORD.test(name) && atom.endsWith('-'))
     return ({ token }) => token.entry?.parts[0] === name;
   if (THAI_WORD.test(name) && atom.startsWith('-')) {
-    return ({ token }) => token.entry?.parts.at(-1) === name;
+    return (term) => getLastPart(term) === name;
   }
   throw new Error(`unknown pattern atom "${atom}"`);
+}
+
+/** For a dictionary word, the result of `test` depends on the selected sense alone. */
+function memoizeBySense(test: TermTest): TermTest {
+  const results = new Map<Sense | null, boolean>();
+  return (term) => {
+    if (term.token.kind !== 'word') return test(term);
+    const sense = getSense(term.token);
+    let result = results.get(sense);
+    if (result === undefined) {
+      result = test(term);
+      results.set(sense, result);
+    }
+    return result;
+  };
 }
 
 /** Compiles patterns over the word classes of data/word-classes. */
@@ -56,14 +74,12 @@ export class PatternCompiler {
 
   constructor(private readonly wordClasses: Record<string, string>) {}
 
-  /** Returns the atoms of the "|"-separated `source`, with word classes expanded. */
+  /** Returns the atoms of the "|"-separated `source`, with word classes expanded and no exclusions. */
   expandAtoms(source: string): string[] {
-    return source.split('|').flatMap((atom) => {
-      if (!atom.startsWith('@')) return atom;
-      const members = this.wordClasses[atom.slice(1)];
-      if (members === undefined) throw new Error(`unknown word class "${atom}"`);
-      return this.expandAtoms(members);
-    });
+    return source
+      .split('|')
+      .filter((atom) => !isExclusion(atom))
+      .flatMap((atom) => (atom.startsWith('@') ? this.expandAtoms(this.getMembers(atom)) : atom));
   }
 
   getAnchorAtoms(source: string): string[] {
@@ -75,9 +91,10 @@ export class PatternCompiler {
     const items = source.split(' ').filter((item) => !isCue(item));
     const anchorIndex = items.findIndex(isAnchor);
     if (anchorIndex === -1) throw new Error(`pattern "${source}" has no anchor: "_" or "[…]"`);
+    const anchor = items[anchorIndex]!;
     const compileElements = (sources: string[]) => sources.map((item) => this.compileElement(item));
     return {
-      anchor: this.compileTest(stripBrackets(items[anchorIndex]!)),
+      anchor: anchor === '_' ? matchAnyTerm : this.compileTest(stripBrackets(anchor)),
       before: compileElements(items.slice(0, anchorIndex).reverse()),
       after: compileElements(items.slice(anchorIndex + 1)),
       cues: source
@@ -87,11 +104,28 @@ export class PatternCompiler {
     };
   }
 
+  /** Compiles the "|"-separated atoms of `source` into a test for one term. */
+  compileTest(source: string): TermTest {
+    let test = this.testsBySource.get(source);
+    if (!test) {
+      const atoms = source.split('|');
+      const isIncluded = this.compileAlternatives(atoms.filter((atom) => !isExclusion(atom)));
+      const isExcluded = this.compileAlternatives(
+        atoms.filter(isExclusion).map((atom) => atom.slice(1)),
+      );
+      test = memoizeBySense((term) => isIncluded(term) && !isExcluded(term));
+      this.testsBySource.set(source, test);
+    }
+    return test;
+  }
+
   private compileElement(source: string): Element {
     if (source === '^' || source === '$') return { type: 'clauseEdge' };
     if (source === '..' || source === '...')
       return { type: 'gap', isAcrossClauses: source === '...' };
     if (source.startsWith('!')) return { type: 'not', test: this.compileTest(source.slice(1)) };
+    if (source.endsWith('*'))
+      return { type: 'repetition', test: this.compileTest(source.slice(0, -1)) };
     const required = source.replace(/\?$/, '');
     return {
       type: 'term',
@@ -105,22 +139,27 @@ export class PatternCompiler {
   private compileCue(source: string): TermTest {
     const test = this.compileTest(source);
     const atoms = new Set(this.expandAtoms(source));
-    return (term) =>
-      test(term) || (term.token.entry?.parts.some((part) => atoms.has(part)) ?? false);
+    return memoizeBySense(
+      (term) => test(term) || (term.token.entry?.parts.some((part) => atoms.has(part)) ?? false),
+    );
   }
 
-  private compileTest(source: string): TermTest {
-    let test = this.testsBySource.get(source);
-    if (!test) {
-      const atoms = this.expandAtoms(source);
-      const words = new Set(atoms.filter((atom) => THAI_WORD.test(atom)));
-      const otherTests = atoms.filter((atom) => !words.has(atom)).map(compileAtom);
-      test = (term) =>
-        words.has(term.token.word) ||
-        words.has(getStandardWord(term)) ||
-        otherTests.some((otherTest) => otherTest(term));
-      this.testsBySource.set(source, test);
-    }
-    return test;
+  private getMembers(wordClass: string): string {
+    const members = this.wordClasses[wordClass.slice(1)];
+    if (members === undefined) throw new Error(`unknown word class "${wordClass}"`);
+    return members;
+  }
+
+  private compileAlternatives(atoms: string[]): TermTest {
+    const words = new Set(atoms.filter((atom) => THAI_WORD.test(atom)));
+    const otherTests = atoms
+      .filter((atom) => !words.has(atom))
+      .map((atom) =>
+        atom.startsWith('@') ? this.compileTest(this.getMembers(atom)) : compileAtom(atom),
+      );
+    return (term) =>
+      words.has(term.token.word) ||
+      words.has(getStandardWord(term)) ||
+      otherTests.some((otherTest) => otherTest(term));
   }
 }

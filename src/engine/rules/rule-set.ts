@@ -1,6 +1,6 @@
 import type { Entry } from '../dictionary/entry';
 import type { PackedRules } from '../dictionary/packed-format';
-import { type Pattern, PatternCompiler } from './pattern-syntax';
+import { type Pattern, PatternCompiler, type TermTest } from './pattern-syntax';
 
 /** Stands for every headword in a sense rule. */
 export const ANY_HEADWORD = '*';
@@ -17,10 +17,11 @@ export interface GrammarRule {
   pattern: Pattern;
 }
 
-/** Returns the index of the sense with the key `sense`, else of the first with that part of speech. */
-export function findSenseIndex({ senses }: Entry, sense: string): number {
+/** Returns the index of the sense with the key `sense`, else of the first with a listed part of speech. */
+function findSenseIndex({ senses }: Entry, sense: string): number {
   const keyIndex = senses.findIndex(({ key }) => key === sense);
-  return keyIndex === -1 ? senses.findIndex(({ pos }) => pos === sense) : keyIndex;
+  const partsOfSpeech = sense.split('|');
+  return keyIndex === -1 ? senses.findIndex(({ pos }) => partsOfSpeech.includes(pos)) : keyIndex;
 }
 
 function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
@@ -72,6 +73,10 @@ export class RuleSet {
       wordClass,
       () => new Set(this.compiler.expandAtoms(wordClass)),
     );
+  }
+
+  getTermTest(source: string): TermTest {
+    return this.compiler.compileTest(source);
   }
 
   getPattern(source: string): Pattern {

@@ -7,19 +7,28 @@ export interface Term {
   /** The index of the token that this term is, or is a part of. */
   tokenIndex: number;
   clauseIndex: number;
+  /** For ๆ, the word that it repeats, whose part of speech it shares. */
+  repeatedToken: Token | null;
 }
 
 const isForeignWord = ({ kind, word }: Token) =>
   kind === 'text' && /[\p{L}]{2}|[A-Za-z]/u.test(word);
 
-/** Thai puts spaces around numbers, foreign words and abbreviations without ending the clause. */
-function isSpacedInClause(token: Token): boolean {
-  return (
-    token.kind === 'number' ||
-    token.kind === 'name' ||
-    token.kind === 'text' ||
-    /[.ฯ]$/.test(token.word)
-  );
+/** 5555, or 555 at the end of the text, is laughter. It ends a clause, as an emoji does. */
+function isLaughter(token: Token, nextToken: Token | undefined): boolean {
+  return /^5{3,}$/.test(token.word) && (!nextToken || token.word.length > 3);
+}
+
+/** Thai puts spaces around numbers, names, foreign words and abbreviations. */
+function isSpacedInClause({ kind, word }: Token): boolean {
+  return kind === 'number' || kind === 'name' || kind === 'text' || /[.ฯ]$/.test(word);
+}
+
+/** True when one space between `previous` and `token` is a convention of spelling, not a pause. */
+function isInnerSpace(previous: Term, token: Token): boolean {
+  if (getPartOfSpeech(token) === 'conjunction') return false;
+  if (previous.repeatedToken) return getTermPartOfSpeech(previous) === 'noun';
+  return isSpacedInClause(previous.token) || isSpacedInClause(token);
 }
 
 export function createTerms(tokens: Token[]): Term[] {
@@ -27,35 +36,47 @@ export function createTerms(tokens: Token[]): Term[] {
   let clauseIndex = 0;
   let separator = '';
   tokens.forEach((token, tokenIndex) => {
-    if (token.kind === 'text' && !isForeignWord(token)) {
+    const isPunctuation = token.kind === 'text' && !isForeignWord(token);
+    if (isPunctuation || isLaughter(token, tokens[tokenIndex + 1])) {
       separator += token.word;
       return;
     }
-    const previous = terms.at(-1)?.token;
-    const isInnerSpace = separator === ' ' && previous && [previous, token].some(isSpacedInClause);
-    if (separator !== '' && !isInnerSpace) clauseIndex++;
+    const previous = terms.at(-1);
+    const continuesClause =
+      separator === '' || (separator === ' ' && previous && isInnerSpace(previous, token));
+    if (!continuesClause) clauseIndex++;
     separator = '';
-    terms.push({ token, tokenIndex, clauseIndex });
+    const repeatedToken = token.kind === 'repetition' && previous ? previous.token : null;
+    terms.push({ token, tokenIndex, clauseIndex, repeatedToken });
   });
   return terms;
 }
 
-/** Replaces each term that is one of `compounds` by a term for each of its parts. */
-export function splitCompounds(terms: Term[], compounds: Set<string>, lexicon: Lexicon): Term[] {
+/** Replaces each compound that satisfies `shouldSplit` by a term for each of its parts. */
+export function splitCompounds(
+  terms: Term[],
+  shouldSplit: (term: Term) => boolean,
+  lexicon: Lexicon,
+): Term[] {
   return terms.flatMap((term) => {
-    const { entry } = term.token;
-    if (!entry?.parts.length || !compounds.has(entry.thai)) return term;
+    const { entry, kind } = term.token;
+    if (kind !== 'word' || !entry?.parts.length || !shouldSplit(term)) return term;
     const partTerms = entry.parts.map((word) => ({
       ...term,
       token: { ...term.token, word, entry: lexicon.findEntry(word), senseIndex: 0 },
     }));
-    return splitCompounds(partTerms, compounds, lexicon);
+    return splitCompounds(partTerms, shouldSplit, lexicon);
   });
 }
 
 /** A word without an entry, Thai or foreign, is most often a noun. */
-export function getTermPartOfSpeech({ token }: Term) {
-  return getPartOfSpeech(token) ?? 'noun';
+export function getTermPartOfSpeech({ token, repeatedToken }: Term) {
+  return getPartOfSpeech(repeatedToken ?? token) ?? 'noun';
+}
+
+/** A headword such as ค่อยๆ has no listed parts, but ๆ counts as its last part. */
+export function getLastPart({ token: { entry } }: Term): string | undefined {
+  return entry?.thai.endsWith('ๆ') ? 'ๆ' : entry?.parts.at(-1);
 }
 
 /** A chat spelling or an abbreviation also matches as its standard form. */
