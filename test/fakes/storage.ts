@@ -32,3 +32,14 @@ export function createFakeStorage(store = createMemoryStore()): RecordStorage {
     },
   };
 }
+
+/** Wraps `storage` so that a commit rejects while `isFailing` returns true. */
+export function failWritesWhile(storage: RecordStorage, isFailing: () => boolean): RecordStorage {
+  return {
+    ...storage,
+    async commitWrites(expectedRevision, writes) {
+      if (isFailing()) throw new Error('the store is failing');
+      return storage.commitWrites(expectedRevision, writes);
+    },
+  };
+}

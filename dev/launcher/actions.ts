@@ -1,0 +1,70 @@
+import { v4 as createUuid } from 'uuid';
+
+import { entitlementRecord, getLimits } from '../../src/core/records/entitlement';
+import { savePhrase } from '../../src/core/records/phrases';
+import { readRecord } from '../../src/core/records/snapshot';
+import { recordLookup, unknownWordHistoryRecord } from '../../src/core/records/unknown-words';
+import { FAKE_PURCHASE_KEY } from '../../test/fakes/billing';
+import { createFakeStorage } from '../../test/fakes/storage';
+
+const HOUR_MS = 60 * 60 * 1000;
+
+const SAMPLE_PHRASES = [
+  ['รัฐบาลกำลังพิจารณาลดค่าโดยสารรถไฟฟ้า', '政府は運賃の引き下げを検討しています。'],
+  ['ขอโทษนะคะ ห้องน้ำอยู่ที่ไหน', 'すみません、トイレはどこですか。'],
+  ['ไม่เป็นไร ค่อย ๆ ทำก็ได้', '大丈夫、ゆっくりやればいいよ。'],
+  ['ยิ่งเรียนยิ่งสนุก', '学べば学ぶほど楽しい。'],
+  ['เคยไปเชียงใหม่ไหม', 'チェンマイに行ったことがありますか。'],
+  ['ฝนตกหนักจนรถติด', '大雨で渋滞になった。'],
+] as const;
+const SAMPLE_WORDS = ['จึ้งแจ้ง', 'เกล็อฟซ์', 'มัทฉะลาเต้', 'ฮอกไกโด', 'ปังปุริเย่'];
+
+const getStorage = () => createFakeStorage(localStorage);
+const getPastDate = (hours: number) => new Date(Date.now() - hours * HOUR_MS);
+
+/** Beyond the samples, items repeat with a number so that each is distinct. */
+async function addRecords(phraseCount: number, wordCount: number) {
+  const storage = getStorage();
+  for (let index = 0; index < phraseCount; index++) {
+    const [text, translation] = SAMPLE_PHRASES[index % SAMPLE_PHRASES.length]!;
+    const thai = index < SAMPLE_PHRASES.length ? text : `${text} (${index + 1})`;
+    await savePhrase(
+      storage,
+      { id: createUuid(), thai, translation, lang: 'ja' },
+      getPastDate(index * 13),
+    );
+  }
+  const words = Array.from(
+    { length: wordCount },
+    (_, index) => SAMPLE_WORDS[index] ?? `${SAMPLE_WORDS[index % SAMPLE_WORDS.length]}${index + 1}`,
+  );
+  const lookups = [words, words.slice(1, 4), words.slice(2, 3), words.slice(0, 1)];
+  for (const [index, lookupWords] of lookups.entries()) {
+    const date = getPastDate((lookups.length - 1 - index) * 29);
+    await recordLookup(storage, { operationId: createUuid(), words: lookupWords, date });
+  }
+}
+
+async function fillLists() {
+  const { phraseLimit, unknownWordLimit } = getLimits(
+    await readRecord(getStorage(), entitlementRecord),
+  );
+  await addRecords(phraseLimit, unknownWordLimit);
+}
+
+export const DATA_ACTIONS = {
+  'Add samples': () => addRecords(SAMPLE_PHRASES.length, SAMPLE_WORDS.length),
+  'Fill both lists': fillLists,
+  'Damage a record': () => localStorage.setItem(unknownWordHistoryRecord.key, '{"words":'),
+};
+
+export const STORE_ACTIONS = {
+  'Approve purchase': () => localStorage.setItem(FAKE_PURCHASE_KEY, 'verified'),
+  'Buy on another device': () => localStorage.setItem(FAKE_PURCHASE_KEY, 'restorable'),
+  Refund: () => localStorage.removeItem(FAKE_PURCHASE_KEY),
+};
+
+export function resetPreview(): void {
+  localStorage.clear();
+  location.reload();
+}

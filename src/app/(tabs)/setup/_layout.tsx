@@ -1,0 +1,3 @@
+import { createTabLayout } from '../../../companion/navigation/app-stack';
+
+export default createTabLayout('setup');

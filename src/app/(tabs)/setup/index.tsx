@@ -1,0 +1,1 @@
+export { SetupScreen as default } from '../../../companion/features/setup/setup-screen';

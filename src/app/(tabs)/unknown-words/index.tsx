@@ -1,0 +1,1 @@
+export { UnknownWordsScreen as default } from '../../../companion/features/unknown-words/unknown-words-screen';

@@ -1,0 +1,1 @@
+export { InvalidLinkScreen as default } from '../companion/features/link/invalid-link-screen';

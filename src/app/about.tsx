@@ -1,0 +1,1 @@
+export { AboutScreen as default } from '../companion/features/about/about-screen';

@@ -1,0 +1,1 @@
+export { DiagnosticsScreen as default } from '../companion/features/about/diagnostics-screen';

@@ -1,0 +1,1 @@
+export { ExplanationScreen as default } from '../companion/features/explanation/explanation-screen';

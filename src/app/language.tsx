@@ -1,0 +1,1 @@
+export { LanguageScreen as default } from '../companion/features/settings/language-screen';

@@ -1,0 +1,1 @@
+export { PhraseScreen as default } from '../../companion/features/phrase/phrase-screen';

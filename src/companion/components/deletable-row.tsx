@@ -1,0 +1,91 @@
+import { impactAsync } from 'expo-haptics';
+import { type PropsWithChildren, useRef } from 'react';
+import { Pressable, View } from 'react-native';
+import ReanimatedSwipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useLocalization } from '../i18n/use-localization';
+import { CARD_RADIUS, createStylesHook, PRESSED_STYLE } from '../theme';
+import { Icon } from './icon';
+import { PressableRow } from './row';
+import { Text } from './text';
+
+interface DeletableRowProps {
+  /** The row's Thai text, which VoiceOver reads with a Thai voice. */
+  thai: string;
+  /** The rest of the row, for VoiceOver. */
+  description: string;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress(): void;
+  onDelete(): void;
+}
+
+/** A row of a virtualized card. Deleting takes a swipe and a tap, or the VoiceOver action. */
+export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
+  const { thai, description, isFirst, isLast, onPress, onDelete, children } = props;
+  const styles = useStyles();
+  const { t } = useLocalization();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
+
+  function deleteRow() {
+    void impactAsync();
+    swipeable.current?.close();
+    onDelete();
+  }
+
+  const renderDeleteButton = () => (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={deleteRow}
+      style={({ pressed }) => [styles.deleteButton, pressed && PRESSED_STYLE]}
+    >
+      <Icon name="trash" color="textOnAccent" />
+      <Text variant="footnote" color="textOnAccent" maxFontSizeMultiplier={1.5}>
+        {t('common.delete')}
+      </Text>
+    </Pressable>
+  );
+
+  return (
+    <View style={[styles.container, isFirst && styles.first, isLast && styles.last]}>
+      <ReanimatedSwipeable
+        ref={swipeable}
+        overshootRight={false}
+        renderRightActions={renderDeleteButton}
+        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableClose={() => (isSwiped.current = false)}
+      >
+        <PressableRow
+          aria-label={thai}
+          accessibilityLanguage="th"
+          accessibilityHint={description}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && deleteRow()
+          }
+          onPress={() => !isSwiped.current && onPress()}
+        >
+          {children}
+        </PressableRow>
+      </ReanimatedSwipeable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  container: { overflow: 'hidden', borderCurve: 'continuous', backgroundColor: colors.card },
+  first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
+  last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  deleteButton: {
+    minWidth: 84,
+    paddingHorizontal: 12,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    backgroundColor: colors.destructive,
+  },
+}));

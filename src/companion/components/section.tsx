@@ -1,0 +1,86 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { CARD_RADIUS, createStylesHook } from '../theme';
+import { Text } from './text';
+
+export function SectionHeader({ title, accessory }: { title: string; accessory?: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <Text role="heading" variant="label" color="secondaryText" style={styles.title}>
+        {title}
+      </Text>
+      {accessory}
+    </View>
+  );
+}
+
+export function SectionFooter({ children }: PropsWithChildren) {
+  return (
+    <Text variant="footnote" color="secondaryText" style={useStyles().footer}>
+      {children}
+    </Text>
+  );
+}
+
+type SectionProps = PropsWithChildren<{ title?: string; accessory?: ReactNode; footer?: string }>;
+
+export function Section({ title, accessory, footer, children }: SectionProps) {
+  return (
+    <View>
+      {title && <SectionHeader title={title} accessory={accessory} />}
+      {children}
+      {footer && <SectionFooter>{footer}</SectionFooter>}
+    </View>
+  );
+}
+
+export function Card({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  return <View style={[styles.surface, styles.padding, style]} {...props} />;
+}
+
+export function Separator() {
+  const styles = useStyles();
+  return (
+    <View style={styles.separatorBackground}>
+      <View style={styles.separator} />
+    </View>
+  );
+}
+
+/** A card of rows with a separator between each two. */
+export function RowGroup({ children }: PropsWithChildren) {
+  return (
+    <View style={useStyles().surface}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Separator />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 4,
+    paddingBottom: 8,
+  },
+  title: { flex: 1 },
+  footer: { paddingHorizontal: 4, paddingTop: 8 },
+  surface: {
+    backgroundColor: colors.card,
+    borderRadius: CARD_RADIUS,
+    borderCurve: 'continuous',
+    overflow: 'hidden',
+  },
+  padding: { padding: 16, gap: 10 },
+  separatorBackground: { backgroundColor: colors.card, paddingLeft: 16 },
+  separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.separator },
+}));

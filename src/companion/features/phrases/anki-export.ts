@@ -1,0 +1,49 @@
+import type { Phrase } from '../../../core/records/phrases';
+import { analyzeSelection } from '../../../engine/analyze';
+import type { Lexicon } from '../../../engine/dictionary/lexicon';
+import { convertToKatakana } from '../../../engine/readings/katakana';
+
+export const EXPORT_FILE_NAME = 'thai-reader-phrases.tsv';
+
+/** Anki's file headers. With "html:true" it decodes the character references of escapeField. */
+const HEADER_LINES = [
+  '#separator:tab',
+  '#html:true',
+  '#columns:Thai\tKatakana\tIPA\tTranslation\tNote',
+];
+const PHRASES_PER_TASK = 10;
+
+/**
+ * Escapes HTML, Anki's [sound:] and {{cloze}} markup, quotes and tabs, and a first character that
+ * would start a comment line or a spreadsheet formula.
+ */
+export function escapeField(text: string): string {
+  return text
+    .replace(/^[\s=+@#-]|[&<>"[{\t]/g, (character) =>
+      /[\r\n]/.test(character) ? character : `&#${character.charCodeAt(0)};`,
+    )
+    .replace(/\r\n|[\r\n\u2028\u2029]/g, '<br>');
+}
+
+function createLine({ thai, translation, note }: Phrase, lexicon: Lexicon, machineLabel: string) {
+  const { tokens } = analyzeSelection({ text: thai, isShortened: false }, lexicon);
+  const readings = tokens.flatMap(({ ipa }) => ipa ?? []);
+  const katakana = readings.map((ipa) => convertToKatakana(ipa)).join(' ');
+  const labeledTranslation = translation && `${translation}\n(${machineLabel})`;
+  return [thai, katakana, readings.join(' '), labeledTranslation, note].map(escapeField).join('\t');
+}
+
+/** Returns the tab-separated file. `machineLabel` is appended to each translation. */
+export async function createAnkiExport(
+  phrases: Phrase[],
+  lexicon: Lexicon,
+  machineLabel: string,
+): Promise<string> {
+  const lines = [...HEADER_LINES];
+  for (const [index, phrase] of phrases.entries()) {
+    lines.push(createLine(phrase, lexicon, machineLabel));
+    // Yields, so that the app stays responsive while it analyzes a long list.
+    if ((index + 1) % PHRASES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
+  }
+  return `${lines.join('\n')}\n`;
+}

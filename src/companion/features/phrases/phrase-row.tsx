@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Phrase } from '../../../core/records/phrases';
+import { DeletableRow } from '../../components/deletable-row';
+import { Icon } from '../../components/icon';
+import { Text } from '../../components/text';
+import { useDateFormat } from '../../i18n/use-date-format';
+import { useLocalization } from '../../i18n/use-localization';
+import { useAppDispatch } from '../../store/hooks';
+import { removePhrase } from '../../store/records-thunks';
+import { useIsLargeText } from '../../theme';
+
+interface PhraseRowProps {
+  phrase: Phrase;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export const PhraseRow = memo(function PhraseRow({ phrase, ...position }: PhraseRowProps) {
+  const { t } = useLocalization();
+  const dispatch = useAppDispatch();
+  const isLargeText = useIsLargeText();
+  const day = useDateFormat().formatDay(phrase.createdAt);
+  const translation = phrase.translation || t('phrases.noTranslation');
+  return (
+    <DeletableRow
+      {...position}
+      thai={phrase.thai}
+      description={`${translation}, ${day}`}
+      onPress={() => router.navigate({ pathname: '/phrase/[id]', params: { id: phrase.id } })}
+      onDelete={() => dispatch(removePhrase(phrase))}
+    >
+      <View style={styles.fill}>
+        <Text variant="thaiRow" language="th" numberOfLines={2}>
+          {phrase.thai}
+        </Text>
+        <View style={!isLargeText && styles.line}>
+          <Text
+            variant="callout"
+            color="secondaryText"
+            language={phrase.translation ? phrase.lang : undefined}
+            numberOfLines={isLargeText ? 3 : 1}
+            style={!isLargeText && styles.fill}
+          >
+            {translation}
+          </Text>
+          {phrase.note !== '' && <Icon name="note" size={14} />}
+          <Text variant="footnote" color="secondaryText">
+            {day}
+          </Text>
+        </View>
+      </View>
+    </DeletableRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

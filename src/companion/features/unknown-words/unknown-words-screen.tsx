@@ -1,0 +1,81 @@
+import { Stack } from 'expo-router';
+import { useMemo, useState } from 'react';
+
+import { compareByLastSeen, type UnknownWord } from '../../../core/records/unknown-words';
+import { Button } from '../../components/button';
+import { EmptyState } from '../../components/empty-state';
+import { Notice } from '../../components/notice';
+import { RecordList, TrySentenceButton, UpgradeButton } from '../../components/record-list';
+import { SegmentedControl } from '../../components/segmented-control';
+import { useLocalization } from '../../i18n/use-localization';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { clearUnknownWords } from '../../store/records-thunks';
+import { selectLimits } from '../../store/selectors';
+import { UnknownWordRow } from './unknown-word-row';
+
+const COMPARATORS = {
+  date: compareByLastSeen,
+  count: (left: UnknownWord, right: UnknownWord) =>
+    right.count - left.count || compareByLastSeen(left, right),
+};
+
+export function UnknownWordsScreen() {
+  const { t } = useLocalization();
+  const dispatch = useAppDispatch();
+  const words = useAppSelector((state) => state.records.unknownWords);
+  const limit = useAppSelector(selectLimits).unknownWordLimit;
+  const [order, setOrder] = useState<keyof typeof COMPARATORS>('date');
+  const sortedWords = useMemo(() => [...words].sort(COMPARATORS[order]), [words, order]);
+  const hasWords = words.length > 0;
+  const isOverLimit = words.length > limit;
+
+  const renderClearButton = () => (
+    <Button
+      variant="plain"
+      label={t('unknownWords.clearAll')}
+      onPress={() => dispatch(clearUnknownWords())}
+    />
+  );
+  const header = hasWords && (
+    <>
+      {isOverLimit && (
+        <Notice title={t('common.overLimit')} message={t('unknownWords.overLimit', { limit })}>
+          <UpgradeButton />
+        </Notice>
+      )}
+      <SegmentedControl
+        segments={[
+          { value: 'date', label: t('unknownWords.sortByDate') },
+          { value: 'count', label: t('unknownWords.sortByCount') },
+        ]}
+        value={order}
+        onChange={setOrder}
+      />
+    </>
+  );
+  return (
+    <>
+      <Stack.Screen options={{ headerRight: hasWords ? renderClearButton : undefined }} />
+      <RecordList
+        items={sortedWords}
+        keyExtractor={({ word }) => word}
+        renderItem={({ item, index }) => (
+          <UnknownWordRow {...item} isFirst={index === 0} isLast={index === words.length - 1} />
+        )}
+        title={t('unknownWords.header')}
+        usage={{ used: words.length, limit }}
+        header={header}
+        footer={!isOverLimit && t('unknownWords.footer')}
+        emptyState={
+          <EmptyState
+            icon="textSearch"
+            title={t('unknownWords.emptyTitle')}
+            message={t('unknownWords.empty')}
+          >
+            <TrySentenceButton />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}

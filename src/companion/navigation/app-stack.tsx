@@ -1,0 +1,56 @@
+import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+
+import { useAppContext } from '../app-context';
+import { Button } from '../components/button';
+import { useLocalization } from '../i18n/use-localization';
+
+/** Returns to the previous screen, or to Setup when a link opened the only one. */
+export function closeScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/setup');
+}
+
+export function CloseButton() {
+  const { labels } = useLocalization();
+  return (
+    <Button variant="plain" icon="close" isIconOnly label={labels.close} onPress={closeScreen} />
+  );
+}
+
+export const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  title: '',
+  presentation: 'modal',
+  headerRight: () => <CloseButton />,
+};
+
+export function AppStack({ children }: PropsWithChildren) {
+  const { stackOptions } = useAppContext();
+  return (
+    <Stack
+      screenOptions={{
+        headerShadowVisible: false,
+        headerLargeTitleShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+        ...stackOptions,
+      }}
+    >
+      {children}
+    </Stack>
+  );
+}
+
+/** Each tab has its own stack, which gives it a native large title. */
+export function createTabLayout(tab: 'setup' | 'phrases' | 'unknownWords' | 'settings') {
+  return function TabLayout() {
+    const { t } = useLocalization();
+    return (
+      <AppStack>
+        <Stack.Screen
+          name="index"
+          options={{ title: t(`tabs.${tab}`), headerLargeTitleEnabled: true }}
+        />
+      </AppStack>
+    );
+  };
+}
