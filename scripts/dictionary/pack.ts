@@ -2,10 +2,10 @@ import type { Entry, PartOfSpeech, Register, Sense } from '../../src/engine/dict
 import {
   type DictionaryStatistics,
   encodeEntryLine,
-  FREQUENCY_RADIX,
   type PackedLexicon,
   type PackedRules,
   SENSE_SEPARATOR,
+  ZERO_FREQUENCY_CODE,
 } from '../../src/engine/dictionary/packed-format';
 import { trainSpellingModel } from '../../src/engine/dictionary/spelling-model';
 import { type Language, LANGUAGES } from '../../src/engine/language';
@@ -57,7 +57,7 @@ export function packLexicon(entries: SourceEntry[], rules: PackedRules): PackedL
     rules,
     headwords: joinLines(entries.map(([{ thai }]) => thai)),
     frequencies: entries
-      .map(([{ frequency }]) => Number(frequency).toString(FREQUENCY_RADIX))
+      .map(([{ frequency }]) => String.fromCharCode(ZERO_FREQUENCY_CODE + Number(frequency)))
       .join(''),
     letterCosts: trainSpellingModel(listTrainingWords(entries)),
     entries: joinLines(

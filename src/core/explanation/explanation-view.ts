@@ -1,36 +1,12 @@
 import { analyzeSelection } from '../../engine/analyze';
-import { convertToKatakana } from '../../engine/readings/katakana';
 import type { GrammarPoint } from '../../engine/rules/find-grammar-points';
 import type { Selection } from '../../engine/text/selection';
-import { getPartOfSpeech, isUnknownWord, type Token } from '../../engine/token';
+import type { Token } from '../../engine/token';
 import { getWordLabels } from '../i18n/labels';
 import type { Settings } from '../records/settings';
 import type { Dictionary } from './dictionary-loader';
-import { getTokenMeaning } from './meanings';
-import { createSyllableViews } from './reading-view';
-import type { ExplanationView, GrammarPointView, WordView } from './view-model';
-
-function createWordView(
-  tokens: Token[],
-  tokenIndex: number,
-  dictionary: Dictionary,
-  settings: Settings,
-): WordView {
-  const token = tokens[tokenIndex]!;
-  const labels = getWordLabels(dictionary.language);
-  const pos = getPartOfSpeech(token);
-  const isEstimated = isUnknownWord(token);
-  return {
-    kind: 'word',
-    tokenIndex,
-    surface: token.surface.trim(),
-    katakana: token.ipa && settings.showKatakana ? convertToKatakana(token.ipa) : null,
-    syllables: token.ipa && settings.showIpa ? createSyllableViews(token.ipa) : [],
-    meaning: getTokenMeaning(tokens, tokenIndex, dictionary),
-    caption: isEstimated || !pos ? labels.estimatedReading : labels.partsOfSpeech[pos],
-    isEstimated,
-  };
-}
+import type { ExplanationView, GrammarPointView } from './view-model';
+import { createWordView } from './word-view';
 
 /** Consecutive tokens without a chip form one inline text. Whitespace alone forms none. */
 function createItems(tokens: Token[], dictionary: Dictionary, settings: Settings) {

@@ -1,28 +1,22 @@
+import { getOrCreate } from '../cache';
 import { RuleSet } from '../rules/rule-set';
 import type { Entry } from './entry';
+import { HeadwordIndex, type HeadwordMatch } from './headword-index';
 import { LineTable } from './line-table';
-import { decodeEntryLine, FREQUENCY_RADIX, type PackedLexicon } from './packed-format';
+import { decodeEntryLine, type PackedLexicon, ZERO_FREQUENCY_CODE } from './packed-format';
 import { SpellingModel } from './spelling-model';
-
-const LINE_BREAK_CODE = 10;
-
-/** A headword found in a text, ending at index `end`. */
-export interface HeadwordMatch {
-  entryId: number;
-  end: number;
-}
 
 /** The language-independent part of the dictionary. */
 export class Lexicon {
   readonly spellingModel: SpellingModel;
   readonly rules: RuleSet;
-  private readonly headwords: LineTable;
+  private readonly headwords: HeadwordIndex;
   private readonly entryLines: LineTable;
   private readonly frequencies: string;
   private readonly decodedEntries = new Map<number, Entry>();
 
   constructor(packed: PackedLexicon) {
-    this.headwords = new LineTable(packed.headwords);
+    this.headwords = new HeadwordIndex(packed.headwords);
     this.entryLines = new LineTable(packed.entries);
     this.frequencies = packed.frequencies;
     this.spellingModel = new SpellingModel(packed.letterCosts);
@@ -30,18 +24,15 @@ export class Lexicon {
   }
 
   getFrequency(entryId: number): number {
-    return parseInt(this.frequencies.charAt(entryId), FREQUENCY_RADIX);
+    return this.frequencies.charCodeAt(entryId) - ZERO_FREQUENCY_CODE;
   }
 
   getEntry(id: number): Entry {
-    let entry = this.decodedEntries.get(id);
-    if (!entry) {
+    return getOrCreate(this.decodedEntries, id, () => {
       const { source, parts, senses } = decodeEntryLine(this.entryLines.getLine(id));
-      const thai = this.headwords.getLine(id);
-      entry = { id, thai, source, frequency: this.getFrequency(id), parts, senses };
-      this.decodedEntries.set(id, entry);
-    }
-    return entry;
+      const thai = this.headwords.getHeadword(id);
+      return { id, thai, source, frequency: this.getFrequency(id), parts, senses };
+    });
   }
 
   findEntry(headword: string): Entry | null {
@@ -51,22 +42,7 @@ export class Lexicon {
 
   /** Returns every headword that starts at index `start` of `text`, shortest first. */
   findHeadwordsAt(text: string, start: number): HeadwordMatch[] {
-    const matches: HeadwordMatch[] = [];
-    // Headwords from low up to high share their first `column` characters with the text.
-    let low = 0;
-    let high = this.headwords.lineCount;
-    for (let column = 0; start + column < text.length; column++) {
-      const charCode = text.charCodeAt(start + column);
-      if (charCode === LINE_BREAK_CODE) break;
-      low = this.findLowerBound(low, high, column, charCode);
-      high = this.findLowerBound(low, high, column, charCode + 1);
-      if (low === high) break;
-      if (this.headwords.getCharCode(low, column + 1) === LINE_BREAK_CODE) {
-        matches.push({ entryId: low, end: start + column + 1 });
-        low++;
-      }
-    }
-    return matches;
+    return this.headwords.findHeadwordsAt(text, start);
   }
 
   /** Returns a compound's components with parts of parts expanded, or [] for a simple word. */
@@ -75,14 +51,5 @@ export class Lexicon {
       const partEntry = this.findEntry(part);
       return partEntry?.parts.length ? this.getSmallestParts(partEntry) : [part];
     });
-  }
-
-  private findLowerBound(low: number, high: number, column: number, charCode: number): number {
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.headwords.getCharCode(middle, column) < charCode) low = middle + 1;
-      else high = middle;
-    }
-    return low;
   }
 }

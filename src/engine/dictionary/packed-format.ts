@@ -7,7 +7,7 @@ import type { Entry, EntrySource, PartOfSpeech, Register, Sense } from './entry'
 export interface PackedLexicon {
   /** Sorted by code unit. */
   headwords: string;
-  /** One base-36 digit for each entry, with no line breaks. */
+  /** One letter for each entry, "a" for 0, with no line breaks. */
   frequencies: string;
   entries: string;
   /** The spelling model's table. */
@@ -42,7 +42,7 @@ export interface DictionaryStatistics {
   sevenLanguageEntryCount: number;
 }
 
-export const FREQUENCY_RADIX = 36;
+export const ZERO_FREQUENCY_CODE = 'a'.charCodeAt(0);
 export const SENSE_SEPARATOR = '|';
 const FIELD_SEPARATOR = '\t';
 const LIST_SEPARATOR = '+';

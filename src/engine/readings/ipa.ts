@@ -1,3 +1,5 @@
+import { getOrCreate } from '../cache';
+
 export const TONES = ['mid', 'low', 'falling', 'high', 'rising'] as const;
 
 export type Tone = (typeof TONES)[number];
@@ -56,10 +58,11 @@ function matchSyllable(text: string): Syllable | null {
 const parsedSyllables = new Map<string, Syllable>();
 
 export function parseSyllable(text: string): Syllable {
-  const syllable = parsedSyllables.get(text) ?? matchSyllable(text);
-  if (!syllable) throw new Error(`"${text}" is not an IPA syllable`);
-  parsedSyllables.set(text, syllable);
-  return syllable;
+  return getOrCreate(parsedSyllables, text, () => {
+    const syllable = matchSyllable(text);
+    if (!syllable) throw new Error(`"${text}" is not an IPA syllable`);
+    return syllable;
+  });
 }
 
 export function formatWord(syllables: Syllable[]): string {

@@ -46,8 +46,16 @@ function findThaiSpans(run: string, offset: number, lexicon: Lexicon): Span[] {
 
 /** Covers the normalized `text` with words, numbers and other text. */
 export function findSpans(text: string, lexicon: Lexicon): Span[] {
-  return [...text.matchAll(RUN)].flatMap(({ 0: run, 1: thaiRun, 2: digits, index }) => {
-    if (thaiRun) return findThaiSpans(run, index, lexicon);
-    return { kind: digits ? 'number' : 'text', start: index, end: index + run.length, entry: null };
-  });
+  const spans: Span[] = [];
+  for (const { 0: run, 1: thaiRun, 2: digits, index } of text.matchAll(RUN)) {
+    if (thaiRun) spans.push(...findThaiSpans(run, index, lexicon));
+    else
+      spans.push({
+        kind: digits ? 'number' : 'text',
+        start: index,
+        end: index + run.length,
+        entry: null,
+      });
+  }
+  return spans;
 }

@@ -1,4 +1,5 @@
-import type { HeadwordMatch, Lexicon } from '../dictionary/lexicon';
+import type { HeadwordMatch } from '../dictionary/headword-index';
+import type { Lexicon } from '../dictionary/lexicon';
 import { getLetterSymbol, WORD_EDGE } from '../dictionary/spelling-model';
 import { findPossibleBoundaries } from './boundaries';
 import { Lattice, type Segment } from './lattice';
@@ -21,8 +22,10 @@ const COSTS = {
 };
 const MIN_FUNCTION_WORD_FREQUENCY = 12;
 const MIN_FUNCTION_WORD_LENGTH = 3;
-const SYMBOLS = '.ฯๆ';
 const UNKNOWN_ABBREVIATION = /[ก-ฮ]{1,5}\.(?:[ก-ฮ]{1,3}\.){0,4}/y;
+
+const isSymbol = (character?: string) =>
+  character === '.' || character === 'ฯ' || character === 'ๆ';
 
 /** For each index of `text`, the index at which the run of that character ends. */
 function findRepetitionEnds(text: string): number[] {
@@ -51,12 +54,13 @@ class RunSegmenter {
     const { text, lattice } = this;
     // An abbreviation at the end of a run is often typed without its final dot.
     const lookupText = `${text}.`;
+    const hasDot = text.includes('.');
     for (let index = 0; index < text.length; index++) {
       const isReachable = lattice.getCost(index) < Infinity;
       const matches = isReachable ? this.lexicon.findHeadwordsAt(lookupText, index) : [];
       for (const match of matches) this.addHeadword(index, match);
-      if (isReachable) this.addUnknownAbbreviation(index);
-      if (SYMBOLS.includes(text.charAt(index))) {
+      if (isReachable && hasDot) this.addUnknownAbbreviation(index);
+      if (isSymbol(text[index])) {
         lattice.addSegment(index, index + 1, null, COSTS.symbol);
         this.unknownWord.cost = Infinity;
       } else {
@@ -81,7 +85,7 @@ class RunSegmenter {
     lattice.addSegment(start, end, entryId, cost);
 
     const repetitionEnd = this.repetitionEnds[end - 1]!;
-    if (repetitionEnd === end || SYMBOLS.includes(text.charAt(end - 1))) return;
+    if (repetitionEnd === end || isSymbol(text[end - 1])) return;
     // The last of the repeated letters may start the next word.
     for (const stretchedEnd of [repetitionEnd, repetitionEnd - 1]) {
       const extraCost = stretchedEnd === end + 1 ? COSTS.doubledLetter : COSTS.stretchedLetter;

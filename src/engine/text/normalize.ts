@@ -10,14 +10,15 @@ export interface NormalizedText {
 const INVISIBLE = '\\u00AD\\u200B-\\u200F\\u2060\\uFEFF';
 const MARK = 'ัิ-ฺ็-๎';
 const TONE_MARK = /[่-๋]/;
-/** One step of normalization: a sequence that may need repair, or any other code unit. */
-const UNIT = new RegExp(
+const DEPENDENT = `[ \\u00A0${INVISIBLE}]{0,2}[${MARK}ะาำๅ]`;
+const STANDARD_DEPENDENTS = '(?:[ัิ-ู็]?[่-๋]?|[่-๋]?[ะาำ])';
+/** Matches the sequences that may need repair. Most text has none. */
+const IRREGULAR_SEQUENCE = new RegExp(
   [
-    `(?<invisible>[${INVISIBLE}]+)`,
-    `(?<saraAe>เ(?:[${INVISIBLE}]*เ)+)`,
-    `(?<repetition>(?<=[ก-๎][${INVISIBLE}]?)[ \\u00A0]ๆ)`,
-    `(?<cluster>[ก-ฮ](?:[ \\u00A0${INVISIBLE}]{0,2}[${MARK}ะาำๅ])+)`,
-    '[^]',
+    `[${INVISIBLE}]+`,
+    `เ(?:[${INVISIBLE}]*เ)+`,
+    `[ \\u00A0](?<=[ก-๎][${INVISIBLE}]?.)ๆ`,
+    `[ก-ฮ](?!${STANDARD_DEPENDENTS}(?!${DEPENDENT}))(?:${DEPENDENT})+`,
   ].join('|'),
   'g',
 );
@@ -43,27 +44,32 @@ function normalizeCluster(cluster: string): string {
   return consonant + marks.sort((left, right) => getMarkRank(left) - getMarkRank(right)).join('');
 }
 
-/** Matches the clusters that are already in standard form, which is nearly all of them. */
-const STANDARD_CLUSTER = /^.(?:[ัิ-ู็]?[่-๋]?|[่-๋]?[ะาำ])$/;
-
-function normalizeUnit({ 0: unit, groups = {} }: RegExpExecArray): string {
-  if (groups.cluster) return STANDARD_CLUSTER.test(unit) ? unit : normalizeCluster(unit);
-  if (groups.saraAe) return 'แ';
-  if (groups.repetition) return 'ๆ';
-  return groups.invisible ? '' : unit;
+function repairSequence(sequence: string): string {
+  if (/^[ก-ฮ]/.test(sequence)) return normalizeCluster(sequence);
+  if (sequence.startsWith('เ')) return 'แ';
+  return sequence.endsWith('ๆ') ? 'ๆ' : '';
 }
 
 /** Repairs the ways in which keyboards, PDFs and typesetting encode the same Thai spelling. */
 export function normalizeText(typedText: string): NormalizedText {
-  let text = '';
   const typedOffsets: number[] = [];
-  for (const match of replacePrivateUseGlyphs(typedText).matchAll(UNIT)) {
-    const unit = normalizeUnit(match);
-    text += unit;
-    while (typedOffsets.length < text.length) typedOffsets.push(match.index);
+  let typedIndex = 0;
+  function mapUnchangedText(end: number): void {
+    while (typedIndex < end) typedOffsets.push(typedIndex++);
   }
+
+  const text = replacePrivateUseGlyphs(typedText).replace(
+    IRREGULAR_SEQUENCE,
+    (sequence, start: number) => {
+      const repairedSequence = repairSequence(sequence);
+      mapUnchangedText(start);
+      typedOffsets.push(...Array<number>(repairedSequence.length).fill(start));
+      typedIndex += sequence.length;
+      return repairedSequence;
+    },
+  );
+  mapUnchangedText(typedText.length + 1);
   // Leading invisible characters belong to the first token.
   if (text !== '') typedOffsets[0] = 0;
-  typedOffsets.push(typedText.length);
   return { text, typedOffsets };
 }

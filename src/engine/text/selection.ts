@@ -15,6 +15,7 @@ export function hasThaiText(text: string): boolean {
 
 /** Returns the index in `text` at which its first `count` code points end. */
 export function findCodePointsEnd(text: string, count: number): number {
+  if (text.length <= count) return text.length;
   // A code point is at most two code units long, so the rest of a long text is never read.
   return [...text.slice(0, count * 2)].slice(0, count).join('').length;
 }
