@@ -84,7 +84,7 @@ export class ExplanationSession {
     this.update({ hasLoadFailed: false, translation: { status: 'loading' } });
     const view = await this.backend.explainSelection(this.options.selection).catch(() => null);
     if (generation !== this.generation) return;
-    if (!view) return this.update({ hasLoadFailed: true });
+    if (!view) return this.update({ hasLoadFailed: true, translation: { status: 'failed' } });
     this.machineMeanings.clear();
     this.update({ view, details: [] });
     await Promise.all([this.recordLookup(), this.translateSelection(view.language, generation)]);

@@ -16,17 +16,18 @@ const STORAGE_TIMEOUT_MS = 16_000;
 interface RequestPolicy<Result> {
   timeoutMs: number;
   /** May throw for a malformed result. */
-  isValid?(result: Result): boolean;
+  isValid(result: Result): boolean;
 }
 
+const isEmpty = (result: unknown) => result === undefined || result === null;
 const isBoolean = (result: unknown) => typeof result === 'boolean';
 const isAppUrl = (url: string) => url.startsWith(`${URL_SCHEME}://`);
 
 const POLICIES: { [Type in RequestType]: RequestPolicy<Results[Type]> } = {
-  writeHeartbeat: { timeoutMs: STORAGE_TIMEOUT_MS },
-  preloadDictionary: { timeoutMs: STORAGE_TIMEOUT_MS },
-  recordLookup: { timeoutMs: STORAGE_TIMEOUT_MS },
-  fillTranslation: { timeoutMs: STORAGE_TIMEOUT_MS },
+  writeHeartbeat: { timeoutMs: STORAGE_TIMEOUT_MS, isValid: isEmpty },
+  preloadDictionary: { timeoutMs: STORAGE_TIMEOUT_MS, isValid: isEmpty },
+  recordLookup: { timeoutMs: STORAGE_TIMEOUT_MS, isValid: isEmpty },
+  fillTranslation: { timeoutMs: STORAGE_TIMEOUT_MS, isValid: isEmpty },
   createAskUrl: { timeoutMs: STORAGE_TIMEOUT_MS, isValid: isAppUrl },
   createExplainUrl: { timeoutMs: STORAGE_TIMEOUT_MS, isValid: isAppUrl },
   forwardSelection: { timeoutMs: DICTIONARY_TIMEOUT_MS, isValid: isBoolean },
@@ -60,7 +61,7 @@ export type SendRequest = <Type extends RequestType>(
 /** Retries a request whose reply is missing or malformed, as after iOS stopped the background. */
 export function createBackgroundClient(sendMessage: MessageChannel): SendRequest {
   async function sendOnce<Type extends RequestType>(type: Type, payload: Payload<Type>) {
-    const { timeoutMs, isValid = () => true }: RequestPolicy<Results[Type]> = POLICIES[type];
+    const { timeoutMs, isValid }: RequestPolicy<Results[Type]> = POLICIES[type];
     const reply = (await withTimeout(sendMessage({ type, payload }), timeoutMs)) as Reply;
     if (reply.isOk === false) return reply;
     if (reply.isOk === true && isValid(reply.result as Results[Type])) return reply;

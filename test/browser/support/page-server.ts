@@ -1,5 +1,7 @@
+import fs from 'node:fs';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
+import path from 'node:path';
 
 export interface PageOptions {
   headers?: Record<string, string>;
@@ -8,10 +10,15 @@ export interface PageOptions {
   hostName?: string;
 }
 
-/** Serves test pages over plain HTTP, where a content script lacks the secure-context APIs. */
-export async function startPageServer() {
+/**
+ * Serves test pages over plain HTTP, where a content script lacks the secure-context APIs.
+ * It also serves the files in `staticDirectory`.
+ */
+export async function startPageServer(staticDirectory?: string) {
   const pages = new Map<string, { html: string; headers: PageOptions['headers'] }>();
   const server = http.createServer((request, response) => {
+    const filePath = staticDirectory && path.join(staticDirectory, request.url!);
+    if (filePath && fs.existsSync(filePath)) return void response.end(fs.readFileSync(filePath));
     const page = pages.get(request.url!);
     response.writeHead(page ? 200 : 404, {
       'content-type': 'text/html; charset=utf-8',

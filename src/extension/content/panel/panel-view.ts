@@ -1,3 +1,4 @@
+import type { ExplanationView } from '../../../core/explanation/view-model';
 import { createElement, createRegion } from '../overlay/dom';
 import type { PanelState } from '../panel-model';
 import { createNotices } from './notices';
@@ -11,8 +12,15 @@ import {
 } from './translation-card';
 import { createWordContent } from './word-page';
 
+/** About one screenful. Laying out every chip of a long selection takes several frames. */
+const FIRST_PAINT_ITEM_COUNT = 16;
+
 /** Builds the panel's elements. `render` rebuilds only the regions whose state changed. */
-export function createPanelView(context: PanelContext, onClose: () => void) {
+export function createPanelView(
+  context: PanelContext,
+  onClose: () => void,
+  requestRender: () => void,
+) {
   const { model, getLabel } = context;
   const header = createElement('div', 'header');
   const translationCard = createTranslationCard(context);
@@ -49,6 +57,20 @@ export function createPanelView(context: PanelContext, onClose: () => void) {
   const renderNotices = createRegion(notices);
   const renderFooter = createRegion(footer);
 
+  let hasPainted = false;
+
+  /** Limits `view` to its first chips until those are on screen, then renders again. */
+  function limitFirstPaint(view: ExplanationView): ExplanationView {
+    if (hasPainted || view.items.length <= FIRST_PAINT_ITEM_COUNT) return view;
+    requestAnimationFrame(() =>
+      setTimeout(() => {
+        hasPainted = true;
+        requestRender();
+      }),
+    );
+    return { ...view, items: view.items.slice(0, FIRST_PAINT_ITEM_COUNT), grammarPoints: [] };
+  }
+
   function render(state: PanelState): void {
     const { view, details, translation, save, hasLoadFailed } = state;
     const detail = details.at(-1);
@@ -63,8 +85,8 @@ export function createPanelView(context: PanelContext, onClose: () => void) {
     renderTranslation([translation, state.modelDownload], () =>
       createTranslationContent(context, state),
     );
-    renderSentence([view], () =>
-      view ? createSentenceContent(context, view) : createLoadingContent(context),
+    renderSentence([view, hasPainted], () =>
+      view ? createSentenceContent(context, limitFirstPaint(view)) : createLoadingContent(context),
     );
     renderWord([detail], () =>
       detail && view ? createWordContent(context, detail, view.language) : [],

@@ -26,7 +26,7 @@ export class Panel {
     private readonly onClosed: () => void,
   ) {
     const close = () => this.close();
-    this.view = createPanelView({ model, getLabel }, close);
+    this.view = createPanelView({ model, getLabel }, close, () => this.render());
     const { element, header } = this.view;
     addSheetGestures(element, header, getLabel('resizePanel'), close);
     preventPageScroll(element);
