@@ -1,13 +1,7 @@
 import type { Lexicon } from '../dictionary/lexicon';
 import { type MatchedTerm, matchPattern } from './match-pattern';
 import { selectSenses } from './select-senses';
-import {
-  getLastPart,
-  getStandardWord,
-  getTermPartOfSpeech,
-  splitCompounds,
-  type Term,
-} from './terms';
+import { expandTerms, type Term } from './terms';
 
 export const MAX_GRAMMAR_POINT_COUNT = 5;
 
@@ -19,20 +13,18 @@ export interface GrammarPoint {
   keyTokenIndexes: number[];
 }
 
-function getAnchorKeys(term: Term): Set<string> {
-  const { word, kind, entry } = term.token;
-  const partKeys = [`${entry?.parts[0] ?? ''}-`, `-${getLastPart(term) ?? ''}`];
-  const wordKeys = entry ? [word, getStandardWord(term)] : [kind];
-  return new Set([...wordKeys, getTermPartOfSpeech(term), ...partKeys]);
-}
-
-/** Returns copies of `terms` with compounds split. The tokens' displayed senses stay as they are. */
+/** Expands the words of the class `split`, and selects senses for the words that replace them. */
 function createGrammarTerms(terms: Term[], lexicon: Lexicon): Term[] {
-  const splitTerms = splitCompounds(terms, lexicon.rules.getTermTest('@split'), lexicon);
-  if (splitTerms.length === terms.length) return terms;
-  const copies = splitTerms.map((term) => ({ ...term, token: { ...term.token } }));
-  selectSenses(copies, lexicon.rules);
-  return copies;
+  const { rules } = lexicon;
+  const shouldExpand = rules.getTermTest('@split');
+  if (!terms.some(shouldExpand)) return terms;
+  const expandedTerms = expandTerms(terms, shouldExpand, lexicon);
+  const originalTerms = new Set(terms);
+  const newIndexes = [...expandedTerms.keys()].filter(
+    (index) => !originalTerms.has(expandedTerms[index]!),
+  );
+  selectSenses(expandedTerms, rules, newIndexes);
+  return expandedTerms;
 }
 
 const getTokenIndexes = (matchedTerms: MatchedTerm[]) => [
@@ -44,11 +36,9 @@ export function findGrammarPoints(terms: Term[], lexicon: Lexicon): GrammarPoint
   const grammarTerms = createGrammarTerms(terms, lexicon);
   const matches = new Map<string, { rank: number; matchedTerms: MatchedTerm[] }>();
   grammarTerms.forEach((term, index) => {
-    for (const anchorKey of getAnchorKeys(term)) {
-      for (const { ruleId, rank, pattern } of lexicon.rules.getGrammarRules(anchorKey)) {
-        const matchedTerms = !matches.has(ruleId) && matchPattern(pattern, grammarTerms, index);
-        if (matchedTerms) matches.set(ruleId, { rank, matchedTerms });
-      }
+    for (const { ruleId, rank, pattern } of lexicon.rules.getGrammarRules(term)) {
+      const matchedTerms = !matches.has(ruleId) && matchPattern(pattern, grammarTerms, index);
+      if (matchedTerms) matches.set(ruleId, { rank, matchedTerms });
     }
   });
   return [...matches]

@@ -23,6 +23,7 @@ function matchFrom(
   elementIndex: number,
   lastIndex: number,
   mayLeaveClause: boolean,
+  repeatCount = 0,
 ): MatchedTerm[] | null {
   const { elements, terms, step } = side;
   if (elementIndex === elements.length) return [];
@@ -44,22 +45,13 @@ function matchFrom(
       if (!element.isOptional) return null;
       return matchFrom(side, nextElementIndex, lastIndex, mayLeaveClause);
     }
-    case 'repetition':
-      for (let length = 0; length <= MAX_GAP_LENGTH; length++) {
-        const end = lastIndex + length * step;
-        const mayLeave = mayLeaveClause && length === 0;
-        const rest = matchFrom(side, nextElementIndex, end, mayLeave);
-        if (rest) {
-          const repeatedTerms = Array.from({ length }, (_, offset) => ({
-            term: terms[lastIndex + (offset + 1) * step]!,
-            isKey: false,
-          }));
-          return [...repeatedTerms, ...rest];
-        }
-        const nextTerm = getNextTerm(side, end, mayLeave);
-        if (!nextTerm || !element.test(nextTerm)) break;
-      }
-      return null;
+    case 'repetition': {
+      const canRepeat = term && repeatCount < MAX_GAP_LENGTH && element.test(term);
+      const rest =
+        canRepeat && matchFrom(side, elementIndex, lastIndex + step, false, repeatCount + 1);
+      if (rest) return [{ term, isKey: false }, ...rest];
+      return matchFrom(side, nextElementIndex, lastIndex, mayLeaveClause);
+    }
     case 'gap':
       for (let length = 0; length <= MAX_GAP_LENGTH; length++) {
         const end = lastIndex + length * step;
@@ -78,6 +70,13 @@ function getNextTerm({ terms, step }: Side, lastIndex: number, mayLeaveClause: b
   return mayLeaveClause || term.clauseIndex === terms[lastIndex]!.clauseIndex ? term : null;
 }
 
+/** Most patterns fail at a word beside the anchor, which is far cheaper to test than a whole side. */
+function rejectsNeighbor(elements: Element[], terms: Term[], index: number): boolean {
+  const element = elements.length > 0 ? elements[0]! : null;
+  if (element?.type !== 'term' || element.isOptional) return false;
+  return index < 0 || index >= terms.length || !element.test(terms[index]!);
+}
+
 function hasCue(cue: TermTest, terms: Term[], anchorIndex: number): boolean {
   const end = Math.min(terms.length, anchorIndex + MAX_CUE_DISTANCE + 1);
   for (let index = Math.max(0, anchorIndex - MAX_CUE_DISTANCE); index < end; index++) {
@@ -93,7 +92,11 @@ export function matchPattern(
   anchorIndex: number,
 ): MatchedTerm[] | null {
   const anchor = terms[anchorIndex]!;
-  if (!pattern.anchor(anchor)) return null;
+  const isRuledOut =
+    rejectsNeighbor(pattern.before, terms, anchorIndex - 1) ||
+    rejectsNeighbor(pattern.after, terms, anchorIndex + 1) ||
+    !pattern.anchor(anchor);
+  if (isRuledOut) return null;
   const after = matchFrom({ elements: pattern.after, terms, step: 1 }, 0, anchorIndex, false);
   const before =
     after && matchFrom({ elements: pattern.before, terms, step: -1 }, 0, anchorIndex, false);

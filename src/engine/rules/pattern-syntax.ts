@@ -1,6 +1,7 @@
-import { PARTS_OF_SPEECH, type Sense } from '../dictionary/entry';
+import { PARTS_OF_SPEECH } from '../dictionary/entry';
 import { getSense } from '../token';
-import { getLastPart, getStandardWord, getTermPartOfSpeech, type Term } from './terms';
+import { memoizeByTerm } from './memoize-by-term';
+import { isYear, getLastPart, getStandardWord, getTermPartOfSpeech, type Term } from './terms';
 
 // docs/rules.md defines the pattern language.
 
@@ -39,8 +40,7 @@ function compileAtom(atom: string): TermTest {
   if (atom === 'any') return matchAnyTerm;
   if (isPartOfSpeech(atom)) return (term) => getTermPartOfSpeech(term) === atom;
   if (['name', 'number', 'unknown'].includes(atom)) return ({ token }) => token.kind === atom;
-  if (atom === 'year')
-    return ({ token }) => token.kind === 'number' && /^2[3-6]\d\d$/.test(token.word);
+  if (atom === 'year') return isYear;
   const name = atom.replace(/^[%-]|-$/, '');
   if (atom.startsWith('%') && isPartOfSpeech(name)) {
     return ({ token }) => token.entry?.senses.some(({ pos }) => pos === name) ?? false;
@@ -51,21 +51,6 @@ function compileAtom(atom: string): TermTest {
     return (term) => getLastPart(term) === name;
   }
   throw new Error(`unknown pattern atom "${atom}"`);
-}
-
-/** For a dictionary word, the result of `test` depends on the selected sense alone. */
-function memoizeBySense(test: TermTest): TermTest {
-  const results = new Map<Sense | null, boolean>();
-  return (term) => {
-    if (term.token.kind !== 'word') return test(term);
-    const sense = getSense(term.token);
-    let result = results.get(sense);
-    if (result === undefined) {
-      result = test(term);
-      results.set(sense, result);
-    }
-    return result;
-  };
 }
 
 /** Compiles patterns over the word classes of data/word-classes. */
@@ -113,7 +98,7 @@ export class PatternCompiler {
       const isExcluded = this.compileAlternatives(
         atoms.filter(isExclusion).map((atom) => atom.slice(1)),
       );
-      test = memoizeBySense((term) => isIncluded(term) && !isExcluded(term));
+      test = memoizeByTerm((term) => isIncluded(term) && !isExcluded(term));
       this.testsBySource.set(source, test);
     }
     return test;
@@ -139,7 +124,7 @@ export class PatternCompiler {
   private compileCue(source: string): TermTest {
     const test = this.compileTest(source);
     const atoms = new Set(this.expandAtoms(source));
-    return memoizeBySense(
+    return memoizeByTerm(
       (term) => test(term) || (term.token.entry?.parts.some((part) => atoms.has(part)) ?? false),
     );
   }

@@ -1,6 +1,8 @@
 import type { Entry } from '../dictionary/entry';
 import type { PackedRules } from '../dictionary/packed-format';
+import { memoizeByTerm } from './memoize-by-term';
 import { type Pattern, PatternCompiler, type TermTest } from './pattern-syntax';
+import { getLastPart, getStandardWord, getTermPartOfSpeech, type Term } from './terms';
 
 /** Stands for every headword in a sense rule. */
 export const ANY_HEADWORD = '*';
@@ -24,6 +26,14 @@ function findSenseIndex({ senses }: Entry, sense: string): number {
   return keyIndex === -1 ? senses.findIndex(({ pos }) => partsOfSpeech.includes(pos)) : keyIndex;
 }
 
+/** Returns the keys under which grammar rules for `term` may be filed. */
+function getAnchorKeys(term: Term): Set<string> {
+  const { word, kind, entry } = term.token;
+  const partKeys = [`${entry?.parts[0] ?? ''}-`, `-${getLastPart(term) ?? ''}`];
+  const wordKeys = entry ? [word, getStandardWord(term), ...partKeys] : [kind];
+  return new Set([...wordKeys, getTermPartOfSpeech(term)]);
+}
+
 function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
   if (!cache.has(key)) cache.set(key, create());
   return cache.get(key)!;
@@ -34,8 +44,7 @@ export class RuleSet {
   private readonly compiler: PatternCompiler;
   private readonly wordSets = new Map<string, Set<string>>();
   private readonly patterns = new Map<string, Pattern>();
-  private readonly senseRules = new Map<string, SenseRule[]>();
-  private readonly grammarRules = new Map<string, GrammarRule[]>();
+  private readonly senseRules = new Map<Entry, SenseRule[]>();
 
   constructor(private readonly packed: PackedRules) {
     this.compiler = new PatternCompiler(packed.wordClasses);
@@ -43,29 +52,16 @@ export class RuleSet {
 
   /** Returns the entry's own rules, then the general rules for its parts of speech. */
   getSenseRules(entry: Entry): SenseRule[] {
-    const { senseRules } = this.packed;
-    return getOrCreate(this.senseRules, entry.thai, () =>
-      [...(senseRules[entry.thai] ?? []), ...(senseRules[ANY_HEADWORD] ?? [])].flatMap(
-        ([sense, source]) => {
-          const senseIndex = findSenseIndex(entry, sense);
-          return senseIndex === -1 ? [] : { senseIndex, pattern: this.getPattern(source) };
-        },
-      ),
-    );
+    return this.senseRules.get(entry) ?? this.compileSenseRules(entry);
   }
 
-  /** Returns the rules whose anchor names `anchorKey`: a word, a part of speech or a token kind. */
-  getGrammarRules(anchorKey: string): GrammarRule[] {
-    const packedRules = this.packed.grammarRules[anchorKey];
-    if (!packedRules) return [];
-    return getOrCreate(this.grammarRules, anchorKey, () =>
-      packedRules.map(([ruleId, rank, source]) => ({
-        ruleId,
-        rank,
-        pattern: this.getPattern(source),
-      })),
-    );
-  }
+  /** Returns the grammar rules whose anchor matches `term`. */
+  readonly getGrammarRules = memoizeByTerm((term): GrammarRule[] =>
+    [...getAnchorKeys(term)]
+      .flatMap((anchorKey) => this.packed.grammarRules[anchorKey] ?? [])
+      .map(([ruleId, rank, source]) => ({ ruleId, rank, pattern: this.getPattern(source) }))
+      .filter(({ pattern }) => pattern.anchor(term)),
+  );
 
   getWords(wordClass: string): Set<string> {
     return getOrCreate(
@@ -81,5 +77,19 @@ export class RuleSet {
 
   getPattern(source: string): Pattern {
     return getOrCreate(this.patterns, source, () => this.compiler.compilePattern(source));
+  }
+
+  private compileSenseRules(entry: Entry): SenseRule[] {
+    const { senseRules } = this.packed;
+    const rules = [...(senseRules[entry.thai] ?? []), ...(senseRules[ANY_HEADWORD] ?? [])]
+      .map(([sense, source]) => ({
+        senseIndex: findSenseIndex(entry, sense),
+        pattern: this.getPattern(source),
+      }))
+      .filter(({ senseIndex }) => senseIndex !== -1);
+    // The first sense is the default, so the last rules that select it need not run.
+    while (rules.at(-1)?.senseIndex === 0) rules.pop();
+    this.senseRules.set(entry, rules);
+    return rules;
   }
 }

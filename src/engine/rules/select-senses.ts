@@ -2,18 +2,27 @@ import { matchPattern } from './match-pattern';
 import type { RuleSet } from './rule-set';
 import type { Term } from './terms';
 
-/** In the first pass the terms to the right still have their commonest sense. The second sees theirs. */
-const PASS_COUNT = 2;
+/** A word is selected again when one of this many following words has left its commonest sense. */
+const REVISION_DISTANCE = 3;
 
-/** Sets each ambiguous word's `senseIndex` by its first matching rule, or to its commonest sense. */
-export function selectSenses(terms: Term[], rules: RuleSet): void {
-  for (let pass = 0; pass < PASS_COUNT; pass++) {
-    terms.forEach(({ token }, index) => {
-      if (token.kind !== 'word' || !token.entry || token.entry.senses.length === 1) return;
-      const rule = rules
-        .getSenseRules(token.entry)
-        .find(({ pattern }) => matchPattern(pattern, terms, index));
-      token.senseIndex = rule?.senseIndex ?? 0;
-    });
+function selectSense(terms: Term[], index: number, rules: RuleSet): void {
+  const { token } = terms[index]!;
+  if (token.kind !== 'word' || !token.entry || token.entry.senses.length === 1) return;
+  const rule = rules
+    .getSenseRules(token.entry)
+    .find(({ pattern }) => matchPattern(pattern, terms, index));
+  token.senseIndex = rule?.senseIndex ?? 0;
+}
+
+/**
+ * Sets the `senseIndex` of the words at `indexes` by the first matching rule, or to the commonest
+ * sense. In the first pass the words to the right still have their commonest sense, so a second
+ * pass revises the words that precede a change.
+ */
+export function selectSenses(terms: Term[], rules: RuleSet, indexes = [...terms.keys()]): void {
+  for (const index of indexes) selectSense(terms, index, rules);
+  for (const index of indexes) {
+    const followingTerms = terms.slice(index + 1, index + 1 + REVISION_DISTANCE);
+    if (followingTerms.some(({ token }) => token.senseIndex > 0)) selectSense(terms, index, rules);
   }
 }

@@ -1,3 +1,4 @@
+import type { PartOfSpeech } from '../dictionary/entry';
 import type { Lexicon } from '../dictionary/lexicon';
 import { getPartOfSpeech, getSense, type Token } from '../token';
 
@@ -10,6 +11,8 @@ export interface Term {
   /** For ๆ, the word that it repeats, whose part of speech it shares. */
   repeatedToken: Token | null;
 }
+
+const CLAUSE_INITIAL_PARTS: PartOfSpeech[] = ['noun', 'pronoun', 'conjunction'];
 
 const isForeignWord = ({ kind, word }: Token) =>
   kind === 'text' && /[\p{L}]{2}|[A-Za-z]/u.test(word);
@@ -26,8 +29,13 @@ function isSpacedInClause({ kind, word }: Token): boolean {
 
 /** True when one space between `previous` and `token` is a convention of spelling, not a pause. */
 function isInnerSpace(previous: Term, token: Token): boolean {
-  if (getPartOfSpeech(token) === 'conjunction') return false;
-  if (previous.repeatedToken) return getTermPartOfSpeech(previous) === 'noun';
+  const partOfSpeech = getPartOfSpeech(token);
+  if (partOfSpeech === 'conjunction') return false;
+  if (previous.token.word.endsWith('ๆ')) {
+    // A space always follows ๆ, so only the words on both sides tell whether the clause goes on.
+    const isClauseIncomplete = CLAUSE_INITIAL_PARTS.includes(getTermPartOfSpeech(previous));
+    return isClauseIncomplete || partOfSpeech === 'particle' || partOfSpeech === 'preposition';
+  }
   return isSpacedInClause(previous.token) || isSpacedInClause(token);
 }
 
@@ -52,20 +60,21 @@ export function createTerms(tokens: Token[]): Term[] {
   return terms;
 }
 
-/** Replaces each compound that satisfies `shouldSplit` by a term for each of its parts. */
-export function splitCompounds(
+/** Replaces each word that satisfies `shouldExpand` by its parts, or else by its standard form. */
+export function expandTerms(
   terms: Term[],
-  shouldSplit: (term: Term) => boolean,
+  shouldExpand: (term: Term) => boolean,
   lexicon: Lexicon,
 ): Term[] {
   return terms.flatMap((term) => {
-    const { entry, kind } = term.token;
-    if (kind !== 'word' || !entry?.parts.length || !shouldSplit(term)) return term;
-    const partTerms = entry.parts.map((word) => ({
+    const { token } = term;
+    if (token.kind !== 'word' || !token.entry || !shouldExpand(term)) return term;
+    const createTerm = (word: string) => ({
       ...term,
-      token: { ...term.token, word, entry: lexicon.findEntry(word), senseIndex: 0 },
-    }));
-    return splitCompounds(partTerms, shouldSplit, lexicon);
+      token: { ...token, word, entry: lexicon.findEntry(word), senseIndex: 0 },
+    });
+    if (token.entry.parts.length === 0) return createTerm(getStandardWord(term));
+    return expandTerms(token.entry.parts.map(createTerm), shouldExpand, lexicon);
   });
 }
 
@@ -77,6 +86,10 @@ export function getTermPartOfSpeech({ token, repeatedToken }: Term) {
 /** A headword such as ค่อยๆ has no listed parts, but ๆ counts as its last part. */
 export function getLastPart({ token: { entry } }: Term): string | undefined {
   return entry?.thai.endsWith('ๆ') ? 'ๆ' : entry?.parts.at(-1);
+}
+
+export function isYear({ token }: Term): boolean {
+  return token.kind === 'number' && /^2[3-6]\d\d$/.test(token.word);
 }
 
 /** A chat spelling or an abbreviation also matches as its standard form. */
