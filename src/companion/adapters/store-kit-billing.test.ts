@@ -13,6 +13,7 @@ jest.mock('expo-iap', () => ({
   restorePurchases: jest.fn(),
 }));
 
+const PRODUCT = { id: 'plus_unlock', displayPrice: '¥980' };
 const PURCHASE = { id: '2000001', productId: 'plus_unlock', purchaseState: 'purchased' };
 
 const createStoreError = (code) => Object.assign(new Error(code), { code });
@@ -28,7 +29,7 @@ let listener;
 beforeEach(() => {
   jest.resetAllMocks();
   iap.initConnection.mockResolvedValue(true);
-  iap.fetchProducts.mockResolvedValue([{ id: 'plus_unlock', displayPrice: '¥980' }]);
+  iap.fetchProducts.mockResolvedValue([PRODUCT]);
   iap.getAvailablePurchases.mockResolvedValue([]);
   iap.requestPurchase.mockResolvedValue(PURCHASE);
   iap.finishTransaction.mockResolvedValue();
@@ -164,6 +165,14 @@ describe('verifyOwnership', () => {
   test('no entitlement is not an answer while offline', async () => {
     iap.fetchProducts.mockRejectedValue(createStoreError('network-error'));
     await expect(billing.verifyOwnership()).rejects.toThrow('network-error');
+  });
+
+  test('an empty cache is not a refund when the store becomes reachable afterwards', async () => {
+    iap.fetchProducts.mockImplementation(async () => {
+      iap.getAvailablePurchases.mockResolvedValue([PURCHASE]);
+      return [PRODUCT];
+    });
+    expect(await billing.verifyOwnership()).toBe(true);
   });
 
   test('rejects when payments are restricted', async () => {

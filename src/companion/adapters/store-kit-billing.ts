@@ -30,6 +30,11 @@ function getErrorOutcome(error: unknown): PurchaseOutcome {
   }
 }
 
+async function hasEntitlement(): Promise<boolean> {
+  const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: true });
+  return purchases.some(isUpgradePurchase);
+}
+
 export function createStoreKitBilling(): BillingService {
   const listeners = new Set<(outcome: PurchaseOutcome) => Promise<void>>();
   /** expo-iap both returns and emits a purchase, in either order. */
@@ -83,11 +88,11 @@ export function createStoreKitBilling(): BillingService {
 
   async function verifyOwnership(): Promise<boolean> {
     await connectToStore();
-    const purchases = await getAvailablePurchases({ onlyIncludeActiveItemsIOS: true });
-    if (purchases.some(isUpgradePurchase)) return true;
-    // Offline, StoreKit answers from a cache that may be empty. getPrice then rejects.
+    if (await hasEntitlement()) return true;
+    // Offline, StoreKit answers from a cache that may be empty. getPrice rejects until the store
+    // is reachable, so only a query after it can show a refund.
     await getPrice();
-    return false;
+    return hasEntitlement();
   }
 
   // There is no error listener: requestPurchase throws the errors that it emits, and expo-iap
