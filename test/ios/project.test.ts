@@ -62,6 +62,11 @@ describe.each(['Debug', 'Release'])('the %s configuration', (configurationName) 
     });
   });
 
+  test("gives the extension the app's version and build number", () => {
+    expect(String(extensionSettings.MARKETING_VERSION)).toBe(appInfo.CFBundleShortVersionString);
+    expect(String(extensionSettings.CURRENT_PROJECT_VERSION)).toBe(appInfo.CFBundleVersion);
+  });
+
   test("gives the app group to the extension's Info.plist", () => {
     const { AppGroupIdentifier } = readPlist(`ios/${extensionSettings.INFOPLIST_FILE}`);
     expect(AppGroupIdentifier).toBe('$(APP_GROUP_IDENTIFIER)');

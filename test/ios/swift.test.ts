@@ -106,6 +106,30 @@ describe.each(['StorageLock', 'Translation', 'ExtensionSettings'])('the %s modul
   });
 });
 
+describe('the shared pod', () => {
+  const isShared = (swiftPath) => swiftPath.startsWith('modules/shared/');
+  const sharedPaths = swiftPaths.filter(isShared);
+  const clientPaths = swiftPaths.filter((swiftPath) => !isShared(swiftPath));
+
+  test.each(['AppGroup', 'MachineTranslation', 'ModelSharing'])(
+    'declares each member of %s that the targets use as public',
+    (typeName) => {
+      const source = readText(`modules/shared/${typeName}.swift`);
+      const publicMembers = listCaptures(source, /public static (?:func|let) (\w+)/g);
+      const usedMembers = clientPaths.flatMap((swiftPath) =>
+        listCaptures(readText(swiftPath), new RegExp(`\\b${typeName}\\.(\\w+)`, 'g')),
+      );
+      expect(usedMembers).not.toEqual([]);
+      expect(publicMembers).toEqual(expect.arrayContaining(usedMembers));
+    },
+  );
+
+  test('imports neither UIKit nor Expo, because the extension links it', () => {
+    const importPattern = /^import (UIKit|Expo)/m;
+    expect(sharedPaths.filter((swiftPath) => importPattern.test(readText(swiftPath)))).toEqual([]);
+  });
+});
+
 test.each([
   ['STORE_ID', 'storeID'],
   ['REVISION_KEY', 'revisionKey'],
