@@ -1,18 +1,18 @@
 /* Stand-ins for the iOS fonts. The first installed face of each list is used. */
 @font-face {
   font-family: Thonburi;
-  src:
-    local('Thonburi'), local('Sarabun'), local('Laksaman'), local('Loma'), local('Leelawadee UI');
+  src: local('Thonburi'), local('Sarabun'), local('Loma'), local('Leelawadee UI');
   unicode-range: U+0E00-0E7F;
+  size-adjust: 95%;
 }
 
 @font-face {
   font-family: Thonburi;
   font-weight: 600 900;
   src:
-    local('Thonburi Bold'), local('Sarabun Bold'), local('Laksaman Bold'), local('Loma Bold'),
-    local('Leelawadee UI Bold');
+    local('Thonburi Bold'), local('Sarabun Bold'), local('Loma Bold'), local('Leelawadee UI Bold');
   unicode-range: U+0E00-0E7F;
+  size-adjust: 95%;
 }
 
 :root {

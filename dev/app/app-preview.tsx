@@ -11,17 +11,29 @@ import { Header } from './header';
 /** The app writes these on each return to the foreground, so two tabs would notify each other. */
 const SELF_WRITTEN_KEYS = ['revision', 'entitlement'];
 
+const WRITE_DEBOUNCE_MS = 100;
+/** react-native-web derives AppState from one of these, depending on the browser. */
+const VISIBILITY_EVENTS = ['visibilitychange', 'webkitvisibilitychange'];
+
+/** The app is always visible here, so a write by another page counts as a return to the foreground. */
+function simulateForegroundOnWrites() {
+  let timer: number | undefined;
+  addEventListener('storage', ({ key }) => {
+    if (SELF_WRITTEN_KEYS.includes(key ?? '')) return;
+    clearTimeout(timer);
+    timer = window.setTimeout(() => {
+      for (const type of VISIBILITY_EVENTS) document.dispatchEvent(new Event(type));
+    }, WRITE_DEBOUNCE_MS);
+  });
+}
+
 /** The app with fake services, and stand-ins for what iOS draws around its screens. */
 export function createAppPreview() {
   const services = createPreviewServices();
   const Root = createRoot(services, { header: (props) => <Header {...props} /> });
   document.documentElement.lang = resolveInterfaceLanguage(services.languageTags);
 
-  // A write by the article or the controls counts as a return to the foreground.
-  addEventListener('storage', ({ key }) => {
-    if (!SELF_WRITTEN_KEYS.includes(key ?? ''))
-      document.dispatchEvent(new Event('visibilitychange'));
-  });
+  simulateForegroundOnWrites();
 
   return function AppPreview() {
     return (

@@ -31,6 +31,16 @@ textarea {
     0 6px 24px #1b162626;
 }
 
+/* Content fades out under the tab bar. */
+[role='tabpanel']::after {
+  content: '';
+  position: fixed;
+  inset: auto 0 0;
+  height: 84px;
+  background: linear-gradient(transparent, var(--background) 75%);
+  pointer-events: none;
+}
+
 [role='tablist'] [role='tab'] {
   display: flex;
   flex: 1 1 0;

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 
 import { entitlementRecord, getLimits } from '../../src/core/records/entitlement';
+import { heartbeatRecord } from '../../src/core/records/heartbeat';
 import { savePhrase } from '../../src/core/records/phrases';
 import { readRecord } from '../../src/core/records/snapshot';
 import { recordLookup, unknownWordHistoryRecord } from '../../src/core/records/unknown-words';
@@ -55,6 +56,7 @@ async function fillLists() {
 export const DATA_ACTIONS = {
   'Add samples': () => addRecords(SAMPLE_PHRASES.length, SAMPLE_WORDS.length),
   'Fill both lists': fillLists,
+  'Clear heartbeat': () => localStorage.removeItem(heartbeatRecord.key),
   'Damage a record': () => localStorage.setItem(unknownWordHistoryRecord.key, '{"words":'),
 };
 

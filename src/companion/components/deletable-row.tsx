@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { type PropsWithChildren, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -10,12 +10,12 @@ import { CARD_RADIUS, createStylesHook, PRESSED_STYLE } from '../theme';
 import { Icon } from './icon';
 import { PressableRow } from './row';
 import { Text } from './text';
+import { ThaiButtonElement, UNGROUPED_PRESSABLE_PROPS } from './thai-button-element';
 
 interface DeletableRowProps {
-  /** The row's Thai text, which VoiceOver reads with a Thai voice. */
   thai: string;
-  /** The rest of the row, for VoiceOver. */
-  description: string;
+  /** Shown at the trailing edge. `children` are shown under the Thai text. */
+  accessory?: ReactNode;
   isFirst: boolean;
   isLast: boolean;
   onPress(): void;
@@ -24,7 +24,7 @@ interface DeletableRowProps {
 
 /** A row of a virtualized card. Deleting takes a swipe and a tap, or the VoiceOver action. */
 export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
-  const { thai, description, isFirst, isLast, onPress, onDelete, children } = props;
+  const { thai, accessory, isFirst, isLast, onPress, onDelete, children } = props;
   const styles = useStyles();
   const { t } = useLocalization();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -59,17 +59,22 @@ export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
         onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
         onSwipeableClose={() => (isSwiped.current = false)}
       >
-        <PressableRow
-          aria-label={thai}
-          accessibilityLanguage="th"
-          accessibilityHint={description}
-          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && deleteRow()
-          }
-          onPress={() => !isSwiped.current && onPress()}
-        >
-          {children}
+        <PressableRow {...UNGROUPED_PRESSABLE_PROPS} onPress={() => !isSwiped.current && onPress()}>
+          <View style={styles.texts}>
+            <ThaiButtonElement
+              thai={thai}
+              accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+              onAccessibilityAction={({ nativeEvent }) =>
+                nativeEvent.actionName === 'delete' && deleteRow()
+              }
+            >
+              <Text variant="thaiRow" language="th" numberOfLines={2}>
+                {thai}
+              </Text>
+            </ThaiButtonElement>
+            {children}
+          </View>
+          {accessory}
         </PressableRow>
       </ReanimatedSwipeable>
     </View>
@@ -80,6 +85,7 @@ const useStyles = createStylesHook((colors) => ({
   container: { overflow: 'hidden', borderCurve: 'continuous', backgroundColor: colors.card },
   first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
   last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
+  texts: { flex: 1 },
   deleteButton: {
     minWidth: 84,
     paddingHorizontal: 12,

@@ -24,7 +24,9 @@ interface RecordListProps<Item> extends Pick<FlatListProps<Item>, 'keyExtractor'
 export function RecordList<Item>(props: RecordListProps<Item>) {
   const { items, title, usage, header, footer, emptyState, ...listProps } = props;
   // A store that could not be read must not look empty.
-  const isLoaded = useAppSelector((state) => state.records.status === 'ready');
+  const isLoaded = useAppSelector(
+    ({ records }) => records.status === 'ready' && records.unreadableKeys.length === 0,
+  );
   return (
     <FlatList
       {...SCROLL_PROPS}

@@ -27,7 +27,6 @@ export function RootLayout() {
       <StatusBar style="auto" />
       <AppStack>
         <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-        <Stack.Screen name="index" options={{ headerShown: false }} />
         <Stack.Screen name="phrase/[id]" options={{ title: t('phrase.title') }} />
         <Stack.Screen name="language" options={{ title: t('settings.language') }} />
         <Stack.Screen name="privacy" options={{ title: t('settings.privacy') }} />

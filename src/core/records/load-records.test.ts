@@ -49,3 +49,11 @@ test('archiveRecords moves an unreadable value to an archive key', async () => {
   const keys = ['unknownWords', `archive:${createDate().toISOString()}:unknownWords`];
   expect((await storage.readRecords(keys)).values).toEqual([null, '[1]']);
 });
+
+test('a phrase is listed again when it is saved after its index was archived', async () => {
+  await saveText(storage, 'แมว');
+  await writeRawRecord(storage, 'phraseIndex', '{');
+  await archiveRecords(storage, ['phraseIndex'], createDate());
+  await saveText(storage, 'แมว', 1);
+  expect((await loadRecords(storage)).phrases).toMatchObject([{ thai: 'แมว' }]);
+});

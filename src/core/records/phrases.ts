@@ -80,11 +80,12 @@ function insertPhrase(storage: RecordStorage, phrase: Phrase, isLimited: boolean
   return runTransaction<SaveResult>(storage, records, (snapshot) => {
     const existingPhrase = snapshot.get(record);
     if (existingPhrase?.id === phrase.id) return { writes: [], result: { status: 'saved' } };
-    if (existingPhrase) {
+    const digests = snapshot.get(phraseIndexRecord);
+    if (existingPhrase && digests.includes(phrase.digest)) {
       const write = createWrite(record, { ...existingPhrase, updatedAt: phrase.updatedAt });
       return { writes: [write], result: { status: 'alreadySaved' } };
     }
-    const otherDigests = snapshot.get(phraseIndexRecord).filter((item) => item !== phrase.digest);
+    const otherDigests = digests.filter((item) => item !== phrase.digest);
     const phraseCount = otherDigests.length;
     const { phraseLimit } = getLimits(snapshot.get(entitlementRecord));
     if (isLimited && phraseCount >= phraseLimit) {
@@ -92,7 +93,8 @@ function insertPhrase(storage: RecordStorage, phrase: Phrase, isLimited: boolean
     }
     const writes = [
       createWrite(phraseIndexRecord, [...otherDigests, phrase.digest]),
-      createWrite(record, phrase),
+      // A record is unlisted after its index was archived. Saving it again keeps its note.
+      createWrite(record, { ...phrase, note: existingPhrase?.note ?? phrase.note }),
     ];
     return { writes, result: { status: 'saved' } };
   });

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import type { ExplanationSession } from '../../../core/explanation/session';
 import { Button } from '../../components/button';
 import { Icon } from '../../components/icon';
-import { WrappingRow } from '../../components/screen';
 import { Card } from '../../components/section';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
@@ -35,12 +34,12 @@ function TranslationContent({ session }: { session: ExplanationSession }) {
       );
     case 'failed':
       return (
-        <WrappingRow>
-          <Text role="alert" variant="callout" color="secondaryText" style={styles.failure}>
+        <View style={styles.failure}>
+          <Text role="alert" variant="callout" color="secondaryText" style={styles.title}>
             {labels.translationFailed}
           </Text>
           <Button variant="tinted" label={labels.retry} onPress={() => session.load()} />
-        </WrappingRow>
+        </View>
       );
     case 'ok':
       return (
@@ -78,11 +77,11 @@ const useStyles = createStylesHook((colors) => ({
   card: { gap: 6, paddingVertical: 14 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  // Reserves two lines and the label, so that the chips stay put when the translation arrives.
+  // Reserves a line and a wrapped label, so that the chips stay put when the translation arrives.
   content: { minHeight: 69, gap: 6, justifyContent: 'space-between' },
   skeleton: { gap: 12, paddingTop: 6 },
   skeletonLine: { height: 12, borderRadius: 6, backgroundColor: colors.separator },
   shortLine: { width: '60%' },
   modelMessage: { marginBottom: 6 },
-  failure: { flexGrow: 1, flexShrink: 1 },
+  failure: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
 }));

@@ -1,11 +1,12 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import type { ExplanationView, WordView } from '../../../core/explanation/view-model';
 import { Text } from '../../components/text';
+import { ThaiButtonElement, UNGROUPED_PRESSABLE_PROPS } from '../../components/thai-button-element';
 import { createStylesHook, PRESSED_STYLE } from '../../theme';
 import { IpaText } from './ipa-text';
 
-const MAX_MEANING_WIDTH = 170;
+const MAX_MEANING_WIDTH = 150;
 
 function WordChip({
   word,
@@ -17,36 +18,41 @@ function WordChip({
   onPress?(): void;
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { surface, katakana, syllables, meaning, caption, isEstimated } = word;
   return (
     <Pressable
-      role={onPress && 'button'}
-      disabled={!onPress}
-      aria-label={surface}
-      accessibilityLanguage="th"
-      accessibilityHint={[meaning.shortText, meaning.note, caption].filter(Boolean).join(', ')}
+      {...UNGROUPED_PRESSABLE_PROPS}
       onPress={onPress}
       style={({ pressed }) => [
         styles.chip,
         isEstimated && styles.estimated,
-        pressed && PRESSED_STYLE,
+        pressed && onPress && PRESSED_STYLE,
       ]}
     >
-      {katakana && (
-        <Text variant="caption" color="secondaryText" language="ja">
-          {katakana}
+      <ThaiButtonElement thai={surface} role={onPress && 'button'}>
+        {katakana && (
+          <Text variant="caption" color="secondaryText" language="ja">
+            {katakana}
+          </Text>
+        )}
+        <Text variant="thaiChip" language="th">
+          {surface}
         </Text>
-      )}
-      <Text variant="thaiChip" language="th">
-        {surface}
-      </Text>
-      <IpaText syllables={syllables} />
-      <Text variant="label" language={meaning.language} style={styles.meaning}>
-        {meaning.shortText}
-      </Text>
-      <Text variant="caption" color="secondaryText" language={language}>
-        {meaning.note ? `${caption}\n${meaning.note}` : caption}
-      </Text>
+        <IpaText syllables={syllables} />
+      </ThaiButtonElement>
+      <View accessible accessibilityLanguage={language}>
+        <Text
+          variant="label"
+          language={meaning.language}
+          style={[styles.meaning, { maxWidth: MAX_MEANING_WIDTH * fontScale }]}
+        >
+          {meaning.shortText}
+        </Text>
+        <Text variant="caption" color="secondaryText" language={language}>
+          {meaning.note ? `${caption}\n${meaning.note}` : caption}
+        </Text>
+      </View>
     </Pressable>
   );
 }
@@ -86,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     minWidth: 64,
     maxWidth: '100%',
-    paddingHorizontal: 11,
+    paddingHorizontal: 9,
     paddingVertical: 9,
     borderRadius: 14,
     borderCurve: 'continuous',
@@ -99,7 +105,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.secondaryText,
     backgroundColor: 'transparent',
   },
-  meaning: { marginTop: 4, maxWidth: MAX_MEANING_WIDTH },
+  meaning: { marginTop: 4 },
   inlineText: { alignSelf: 'center', maxWidth: '100%', paddingHorizontal: 2 },
   // Full lines stretch to the margin. This keeps the chips of the last line at their own width.
   lastLineFiller: { flexGrow: 100, marginLeft: -6 },

@@ -45,7 +45,7 @@ export function ModelStatus() {
   return (
     <View style={styles.container}>
       <View accessible style={styles.summary}>
-        <IconTile name="translate" />
+        <IconTile name="translate" size={18} />
         <View style={styles.texts}>
           <Text variant="headline">
             {t('model.pair', { language: t(`languages.${language}`) })}

@@ -28,29 +28,23 @@ export const PhraseRow = memo(function PhraseRow({ phrase, ...position }: Phrase
     <DeletableRow
       {...position}
       thai={phrase.thai}
-      description={`${translation}, ${day}`}
       onPress={() => router.navigate({ pathname: '/phrase/[id]', params: { id: phrase.id } })}
       onDelete={() => dispatch(removePhrase(phrase))}
     >
-      <View style={styles.fill}>
-        <Text variant="thaiRow" language="th" numberOfLines={2}>
-          {phrase.thai}
+      <View style={!isLargeText && styles.line}>
+        <Text
+          variant="callout"
+          color="secondaryText"
+          language={phrase.translation ? phrase.lang : undefined}
+          numberOfLines={isLargeText ? 3 : 1}
+          style={!isLargeText && styles.fill}
+        >
+          {translation}
         </Text>
-        <View style={!isLargeText && styles.line}>
-          <Text
-            variant="callout"
-            color="secondaryText"
-            language={phrase.translation ? phrase.lang : undefined}
-            numberOfLines={isLargeText ? 3 : 1}
-            style={!isLargeText && styles.fill}
-          >
-            {translation}
-          </Text>
-          {phrase.note !== '' && <Icon name="note" size={14} />}
-          <Text variant="footnote" color="secondaryText">
-            {day}
-          </Text>
-        </View>
+        {phrase.note !== '' && <Icon name="note" size={14} />}
+        <Text variant="footnote" color="secondaryText">
+          {day}
+        </Text>
       </View>
     </DeletableRow>
   );

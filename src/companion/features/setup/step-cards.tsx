@@ -12,7 +12,7 @@ import {
   SelectIllustration,
 } from './step-illustrations';
 
-const CARD_WIDTH = 264;
+const CARD_WIDTH = 288;
 const CARD_GAP = 10;
 /** From this width the four cards form a grid. */
 const GRID_WINDOW_WIDTH = 600;
@@ -103,7 +103,7 @@ const useStyles = createStylesHook((colors) => ({
   halfWidth: { flexBasis: '45%', flexGrow: 1 },
   fullWidth: { width: '100%' },
   illustration: {
-    height: 104,
+    height: 96,
     justifyContent: 'center',
     paddingHorizontal: 12,
     borderRadius: 12,

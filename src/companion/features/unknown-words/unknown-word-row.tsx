@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 
 import type { UnknownWord } from '../../../core/records/unknown-words';
 import { createSelection } from '../../../engine/text/selection';
@@ -32,20 +31,18 @@ export const UnknownWordRow = memo(function UnknownWordRow({
     <DeletableRow
       {...position}
       thai={word}
-      description={`${lookupCount}, ${lastSeen}`}
+      accessory={
+        <>
+          {!isLargeText && <Tag>{lookupCount}</Tag>}
+          <Chevron />
+        </>
+      }
       onPress={() => openExplanation({ selection: createSelection(word), isNewLookup: false })}
       onDelete={() => dispatch(removeUnknownWords([word]))}
     >
-      <View style={{ flex: 1 }}>
-        <Text variant="thaiRow" language="th" numberOfLines={2}>
-          {word}
-        </Text>
-        <Text variant="footnote" color="secondaryText">
-          {isLargeText ? `${lookupCount}\n${lastSeen}` : lastSeen}
-        </Text>
-      </View>
-      {!isLargeText && <Tag>{lookupCount}</Tag>}
-      <Chevron />
+      <Text variant="footnote" color="secondaryText">
+        {isLargeText ? `${lookupCount}\n${lastSeen}` : lastSeen}
+      </Text>
     </DeletableRow>
   );
 });

@@ -7,6 +7,7 @@ import { WrappingRow } from '../../components/screen';
 import { Card } from '../../components/section';
 import { Tag } from '../../components/tag';
 import { Text, type TextProps } from '../../components/text';
+import { ThaiButtonElement, UNGROUPED_PRESSABLE_PROPS } from '../../components/thai-button-element';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/selectors';
@@ -93,18 +94,13 @@ export function Sense({ sense, openEntry }: { sense: SenseView } & EntryLinkProp
 
 export function PartRow({ part, openEntry }: { part: RelatedWordView } & EntryLinkProps) {
   return (
-    <PressableRow
-      aria-label={part.thai}
-      accessibilityLanguage="th"
-      accessibilityHint={part.meaning.text}
-      onPress={() => openEntry(part.entryId)}
-    >
-      <View style={styles.partWord}>
+    <PressableRow {...UNGROUPED_PRESSABLE_PROPS} onPress={() => openEntry(part.entryId)}>
+      <ThaiButtonElement thai={part.thai} style={styles.partWord}>
         <Text variant="thaiRow" language="th">
           {part.thai}
         </Text>
         <IpaText syllables={part.syllables} />
-      </View>
+      </ThaiButtonElement>
       <View style={styles.partMeaning}>
         <Meaning meaning={part.meaning} variant="callout" />
       </View>

@@ -194,7 +194,8 @@ export const de: typeof en = {
     sentTitle: 'Was Google erhalten kann',
     sent: 'Geräte- und App-Informationen, eine Kennung dieser Installation, Leistungswerte, Ereignisse, Fehlercodes und das Sprachpaar.',
     neverTitle: 'Was nie gesendet wird',
-    never: 'Markierter oder übersetzter Text, Seitenadressen, Sätze, Notizen und unbekannte Wörter.',
+    never:
+      'Markierter oder übersetzter Text, Seitenadressen, Sätze, Notizen und unbekannte Wörter.',
   },
   about: {
     version: 'Version {{version}}',
@@ -229,8 +230,7 @@ export const de: typeof en = {
     load: 'Es wurde nichts geändert. Versuche es erneut oder starte die App neu.',
     newerFormat: 'Sie stammen aus einer neueren Version von Thai Reader. Aktualisiere die App.',
     unreadableTitle: 'Einige Daten sind beschädigt',
-    unreadable_one:
-      '{{count, number}} Eintrag ist nicht lesbar. Das kann das Sichern verhindern.',
+    unreadable_one: '{{count, number}} Eintrag ist nicht lesbar. Das kann das Sichern verhindern.',
     unreadable_other:
       '{{count, number}} Einträge sind nicht lesbar. Das kann das Sichern verhindern.',
     setAside: 'Beiseitelegen',

@@ -1,0 +1,3 @@
+import { resolveLinkPath } from '../companion/navigation/resolve-link-path';
+
+export const redirectSystemPath = ({ path }: { path: string }) => resolveLinkPath(path);
