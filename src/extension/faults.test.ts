@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { builtDictionaryFiles } from '../../scripts/built-dictionary';
 import { createFakeStorage } from '../../test/fakes/storage';

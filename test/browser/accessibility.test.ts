@@ -2,10 +2,10 @@ import { source as axeSource } from 'axe-core';
 
 import { fillPhrases } from '../support/records';
 import { BUTTON, createQuery, getControl, PANEL } from './support/reader-page';
-import { useExtension } from './support/use-extension';
+import { setUpBrowser } from './support/set-up-browser';
 
 const TEXT = 'เขากำลังนั่งรถไฟฟ้า (BTS) เกล็อฟซ์';
-const browser = useExtension();
+const browser = setUpBrowser();
 
 const getFocusedTexts = (reader) => reader.getTexts(':focus');
 

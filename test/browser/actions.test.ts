@@ -4,11 +4,11 @@ import { saveReadyLanguages } from '../../src/core/records/ready-languages';
 import { updateSettings } from '../../src/core/records/settings';
 import { fillPhrases, saveText } from '../support/records';
 import { getControl, PANEL } from './support/reader-page';
-import { useExtension } from './support/use-extension';
+import { setUpBrowser } from './support/set-up-browser';
 import { waitUntil } from './support/wait-until';
 
 const TEXT = 'ฉันชอบแมว';
-const browser = useExtension();
+const browser = setUpBrowser();
 
 async function readLinkPayload(url) {
   const data = url.replace('thaireader://link?data=', '');

@@ -1,7 +1,7 @@
 import { BUTTON, getControl } from './support/reader-page';
-import { useExtension } from './support/use-extension';
+import { setUpBrowser } from './support/set-up-browser';
 
-const browser = useExtension();
+const browser = setUpBrowser();
 
 /** Answers the first `failureCount` explanation requests with the expression `reply`. */
 function stubExplanationReply(reader, reply, failureCount) {

@@ -1,9 +1,9 @@
 import { BUTTON, createQuery, getControl, PANEL } from './support/reader-page';
-import { useExtension } from './support/use-extension';
+import { setUpBrowser } from './support/set-up-browser';
 
 const SHORT_TEXT = 'ฉันชอบแมว';
 const LONG_TEXT = 'รัฐบาลกำลังพิจารณาลดค่าโดยสารรถไฟฟ้า '.repeat(4);
-const browser = useExtension();
+const browser = setUpBrowser();
 
 async function explainAtSize(text, width, height) {
   const reader = await browser.openText(text);

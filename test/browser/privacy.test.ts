@@ -1,8 +1,8 @@
 import { BUTTON, createQuery, getControl, PANEL } from './support/reader-page';
-import { useExtension } from './support/use-extension';
+import { setUpBrowser } from './support/set-up-browser';
 import { waitUntil } from './support/wait-until';
 
-const browser = useExtension();
+const browser = setUpBrowser();
 
 test('the page cannot read the panel', async () => {
   browser.handler.installModel('ja');

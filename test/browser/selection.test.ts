@@ -1,8 +1,8 @@
 import { BUTTON, getControl, PANEL } from './support/reader-page';
-import { useExtension } from './support/use-extension';
+import { setUpBrowser } from './support/set-up-browser';
 import { sleep } from './support/wait-until';
 
-const browser = useExtension();
+const browser = setUpBrowser();
 
 /** Explains the current selection, saves it, and returns the stored text. */
 async function saveSelection(reader) {

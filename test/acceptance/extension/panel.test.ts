@@ -1,10 +1,10 @@
 import { BUTTON, getControl } from '../../browser/support/reader-page';
-import { useExtension } from '../../browser/support/use-extension';
+import { setUpBrowser } from '../../browser/support/set-up-browser';
 import { waitUntil } from '../../browser/support/wait-until';
 import { createDate, fillPhrases, fillUnknownWords, lookUpWords } from '../../support/records';
 
 const UNKNOWN_WORD = 'เกล็อฟซ์';
-const browser = useExtension();
+const browser = setUpBrowser();
 
 function waitForUnknownWord(count) {
   return waitUntil(`${UNKNOWN_WORD} with count ${count}`, async () => {

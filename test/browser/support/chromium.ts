@@ -6,16 +6,16 @@ import { chromium } from 'playwright-core';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(path.delimiter).flatMap((directory) =>
-        EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-      );
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const candidates = configuredPath
+    ? [configuredPath]
+    : (process.env.PATH ?? '')
+        .split(path.delimiter)
+        .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = candidates.find((candidate) => fs.existsSync(candidate));
   if (executablePath) return executablePath;
   throw new Error(
-    `Chromium was not found ${CHROMIUM_PATH ? `at CHROMIUM_PATH=${CHROMIUM_PATH}` : 'on PATH'}. ` +
+    `Chromium was not found ${configuredPath ? `at CHROMIUM_PATH=${configuredPath}` : 'on PATH'}. ` +
       'Install Chromium, or set CHROMIUM_PATH to its executable.',
   );
 }

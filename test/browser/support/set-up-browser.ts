@@ -1,7 +1,7 @@
 import { ExtensionBrowser } from './extension-browser';
 
 /** Starts one browser for the test file, and resets it to a fresh install before each test. */
-export function useExtension(): ExtensionBrowser {
+export function setUpBrowser(): ExtensionBrowser {
   const browser = new ExtensionBrowser();
   beforeAll(() => browser.start());
   beforeEach(() => browser.reset());
