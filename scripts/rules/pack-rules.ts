@@ -17,17 +17,30 @@ function readSenseRules(dataDirectory: string) {
   return readTsvDirectory(path.join(dataDirectory, 'senses'), ['thai', 'sense', 'pattern']);
 }
 
-function readWordClasses(dataDirectory: string): PackedRules['wordClasses'] {
+function readWordClassRows(dataDirectory: string) {
+  return readTsvDirectory(path.join(dataDirectory, 'word-classes'), ['class', 'members']);
+}
+
+function packWordClasses(rows: ReturnType<typeof readWordClassRows>): PackedRules['wordClasses'] {
   const wordClasses: PackedRules['wordClasses'] = {};
-  for (const row of readTsvDirectory(path.join(dataDirectory, 'word-classes'), [
-    'class',
-    'members',
-  ])) {
+  for (const row of rows) {
     if (row.class in wordClasses)
       throw new Error(`${row.location}: duplicate class "${row.class}"`);
     wordClasses[row.class] = row.members.replaceAll(' ', '|');
   }
   return wordClasses;
+}
+
+/** `enclosingNames` lists the classes that contain the class `name`, directly or indirectly. */
+function checkNoCycle(
+  name: string,
+  wordClasses: PackedRules['wordClasses'],
+  enclosingNames: string[] = [],
+): void {
+  if (enclosingNames.includes(name)) throw new Error(`word class "@${name}" contains itself`);
+  for (const [, memberName = ''] of wordClasses[name]?.matchAll(/@([^|]+)/g) ?? []) {
+    checkNoCycle(memberName, wordClasses, [...enclosingNames, name]);
+  }
 }
 
 function checkSense(thai: string, sense: string, entries: Entries): void {
@@ -56,18 +69,15 @@ function getAnchorKey(atom: string): string {
 
 /** Validates and packs the sense and grammar rules. Throws with the file and line of each error. */
 export function packRules(dataDirectory: string, entries: Entries): PackedRules {
-  const wordClasses = readWordClasses(dataDirectory);
+  const classRows = readWordClassRows(dataDirectory);
+  const wordClasses = packWordClasses(classRows);
   const compiler = new PatternCompiler(wordClasses);
   const rules: PackedRules = { wordClasses, senseRules: {}, grammarRules: {} };
   const errors: string[] = [];
 
-  function forEachRule<Row extends { location: string; pattern: string }>(
-    rows: Row[],
-    packRow: (row: Row) => void,
-  ) {
+  function forEachRow<Row extends { location: string }>(rows: Row[], packRow: (row: Row) => void) {
     for (const row of rows) {
       try {
-        checkPattern(row.pattern, compiler, entries);
         packRow(row);
       } catch (error) {
         errors.push(`${row.location}: ${(error as Error).message}`);
@@ -75,14 +85,20 @@ export function packRules(dataDirectory: string, entries: Entries): PackedRules 
     }
   }
 
-  forEachRule(readSenseRules(dataDirectory), ({ thai, sense, pattern }) => {
+  forEachRow(classRows, (row) => {
+    checkNoCycle(row.class, wordClasses);
+    checkPattern(`[${wordClasses[row.class]}]`, compiler, entries);
+  });
+  forEachRow(readSenseRules(dataDirectory), ({ thai, sense, pattern }) => {
+    checkPattern(pattern, compiler, entries);
     for (const headword of thai.split(' ')) {
       checkSense(headword, sense, entries);
       (rules.senseRules[headword] ??= []).push([sense, pattern]);
     }
   });
   const grammarRows = readGrammarRules(dataDirectory);
-  forEachRule(grammarRows, ({ id, pattern }) => {
+  forEachRow(grammarRows, ({ id, pattern }) => {
+    checkPattern(pattern, compiler, entries);
     const rank = grammarRows.findIndex((row) => row.id === id);
     for (const anchorKey of new Set(compiler.getAnchorAtoms(pattern).map(getAnchorKey))) {
       (rules.grammarRules[anchorKey] ??= []).push([id, rank, pattern]);

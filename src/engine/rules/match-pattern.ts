@@ -25,7 +25,7 @@ function matchFrom(
   mayLeaveClause: boolean,
   repeatCount = 0,
 ): MatchedTerm[] | null {
-  const { elements, terms, step } = side;
+  const { elements, step } = side;
   if (elementIndex === elements.length) return [];
   const element = elements[elementIndex]!;
   const nextElementIndex = elementIndex + 1;
