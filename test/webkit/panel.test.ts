@@ -127,3 +127,12 @@ test.each([
   await openPage(body);
   expect(await explainSelection(selectScript)).toEqual(['แมว']);
 });
+
+test('window.find searches the page but not the panel', async () => {
+  await openPage('<p id="text">แมว</p><p>page-text</p>');
+  await explainSelection();
+  const findText = (text) =>
+    webKit.runScript('return find(arguments[0], false, false, true)', text);
+  expect(await getTexts('.chip .katakana')).toEqual(['メーオ']);
+  expect([await findText('page-text'), await findText('メーオ')]).toEqual([true, false]);
+});
