@@ -19,5 +19,6 @@
   --font: Thonburi, -apple-system, BlinkMacSystemFont, Inter, 'Segoe UI', sans-serif;
   color-scheme: light dark;
   font-family: var(--font);
+  line-break: strict;
   -webkit-font-smoothing: antialiased;
 }

@@ -122,3 +122,10 @@ test('switching katakana off removes it from the sample', async () => {
   await advanceTime();
   expect(screen.queryByText('チャン')).toBeNull();
 });
+
+test('a phrase can be saved at the largest text size', async () => {
+  device.fontScale = 3.5;
+  await openExplanation('แมว');
+  await pressControl('Save phrase');
+  expect(screen.getByRole('button', { name: 'Saved' })).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import { bundledDictionaryFiles } from '../../src/companion/adapters/bundled-dictionary';
 import { createAppProviders } from '../../src/companion/app-providers';
@@ -40,6 +40,7 @@ export function createDevice() {
     extensionStatus: createFakeExtensionStatus(),
     clock: { getDate: () => createDate(60) },
     languageTags: ['en-US'],
+    fontScale: 1,
   };
 }
 
@@ -51,6 +52,8 @@ let addUrlListener;
 
 /** A cold start of the iOS tree. `path` is that of the link that launches it. */
 export async function launchApp(device, path = '/') {
+  const window = { width: 393, height: 852, scale: 3, fontScale: device.fontScale };
+  Dimensions.set({ window, screen: window });
   addUrlListener = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
   AppState.addEventListener.mockClear();
   app = renderRouter(ROUTES_DIRECTORY, { initialUrl: path, wrapper: createAppProviders(device) });

@@ -3,6 +3,7 @@ import {
   Pressable,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
 
@@ -12,6 +13,9 @@ import { Text } from './text';
 
 /** A bar of buttons must leave room for the content at the largest text size. */
 const MAX_LABEL_SCALE = 1.8;
+
+/** Below this window width, two large buttons fit side by side only without their icons. */
+const NARROW_WINDOW_WIDTH = 375;
 
 const VARIANTS = {
   filled: { background: 'accent', foreground: 'textOnAccent' },
@@ -47,6 +51,8 @@ export function Button(props: ButtonProps) {
   } = props;
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const hasRoomForIcon = !isBusy && !(isLarge && isNarrow);
   return (
     <Pressable
       role="button"
@@ -65,7 +71,9 @@ export function Button(props: ButtonProps) {
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} color={foreground} size={isIconOnly ? 22 : 18} />}
+      {icon && hasRoomForIcon && (
+        <Icon name={icon} color={foreground} size={isIconOnly ? 22 : 18} />
+      )}
       {!isIconOnly && (
         <Text
           variant="headline"

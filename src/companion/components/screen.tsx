@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStylesHook, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../theme';
+import { createStylesHook, MAX_CONTENT_WIDTH, SCREEN_MARGIN, useIsLargeText } from '../theme';
 
 /** Keeps what follows a text field, its counter or its buttons, above the keyboard too. */
 const KEYBOARD_OFFSET = 96;
@@ -24,16 +24,23 @@ export const SCROLL_PROPS = {
   contentContainerStyle: { ...COLUMN_STYLE, paddingTop: 8, paddingBottom: 28 },
 } as const;
 
-/** A scrolling column of sections, with an optional `footer` that stays in view. */
+/**
+ * A scrolling column of sections. `footer` stays in view, except at the accessibility text sizes,
+ * where it could cover the screen and so scrolls with the rest.
+ */
 export function Screen({ children, footer }: PropsWithChildren<{ footer?: ReactNode }>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <KeyboardAwareScrollView {...SCROLL_PROPS} bottomOffset={KEYBOARD_OFFSET}>
-        <View style={styles.sections}>{children}</View>
+        <View style={styles.sections}>
+          {children}
+          {footer && isLargeText && <View style={styles.footerColumn}>{footer}</View>}
+        </View>
       </KeyboardAwareScrollView>
-      {footer && (
+      {footer && !isLargeText && (
         <View style={[styles.footer, { paddingBottom: Math.max(bottom, 24) }]}>
           <View style={[COLUMN_STYLE, styles.footerColumn]}>{footer}</View>
         </View>

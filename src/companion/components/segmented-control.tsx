@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string>({
         >
           <Text
             variant="label"
-            color={segment.value === value ? 'text' : 'secondaryText'}
+            color={segment.value === value ? 'accent' : 'secondaryText'}
             isCentered
           >
             {segment.label}
@@ -48,7 +48,7 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: { flexDirection: 'row', padding: 4, borderRadius: 22, backgroundColor: colors.separator },
+  track: { flexDirection: 'row', padding: 4, borderRadius: 22, backgroundColor: colors.card },
   segment: {
     flex: 1,
     minHeight: 36,
@@ -56,5 +56,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 8,
     borderRadius: 18,
   },
-  selected: { backgroundColor: colors.card },
+  selected: { backgroundColor: colors.accentBackground },
 }));

@@ -9,9 +9,7 @@ import { useAppContext } from '../app-context';
 
 const getSharedLabels = lruMemoize((language: Language) => {
   const labels = getInterfaceLabels(language);
-  // The attribution wraps as a whole.
-  const attribution = labels.googleAttribution.replaceAll(' ', '\u00A0');
-  return { labels, machineLabel: `${labels.machineTranslationNote}\u2003${attribution}` };
+  return { labels, machineLabel: `${labels.machineTranslationNote}\n${labels.googleAttribution}` };
 });
 
 /** `t` reads the app's strings. `labels` holds those that the app shares with the panel. */

@@ -1,5 +1,6 @@
 import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
 import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 
 import { useAppContext } from '../app-context';
 import { Button } from '../components/button';
@@ -24,6 +25,17 @@ export const SHEET_OPTIONS: NativeStackNavigationOptions = {
   headerRight: () => <CloseButton />,
 };
 
+/** From this iOS version, the system itself blurs what scrolls under a transparent bar. */
+const SCROLL_EDGE_EFFECT_VERSION = 26;
+
+const LARGE_TITLE_OPTIONS: NativeStackNavigationOptions = {
+  headerLargeTitleEnabled: true,
+  ...(parseInt(String(Platform.Version), 10) < SCROLL_EDGE_EFFECT_VERSION && {
+    headerBlurEffect: 'systemChromeMaterial',
+    headerLargeStyle: { backgroundColor: 'transparent' },
+  }),
+};
+
 export function AppStack({ children }: PropsWithChildren) {
   const { stackOptions } = useAppContext();
   return (
@@ -46,10 +58,7 @@ export function createTabLayout(tab: 'setup' | 'phrases' | 'unknownWords' | 'set
     const { t } = useLocalization();
     return (
       <AppStack>
-        <Stack.Screen
-          name="index"
-          options={{ title: t(`tabs.${tab}`), headerLargeTitleEnabled: true }}
-        />
+        <Stack.Screen name="index" options={{ ...LARGE_TITLE_OPTIONS, title: t(`tabs.${tab}`) }} />
       </AppStack>
     );
   };

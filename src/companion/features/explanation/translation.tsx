@@ -35,7 +35,7 @@ function TranslationContent({ session }: { session: ExplanationSession }) {
     case 'failed':
       return (
         <View style={styles.failure}>
-          <Text role="alert" variant="callout" color="secondaryText" style={styles.title}>
+          <Text role="alert" variant="callout" color="secondaryText" style={styles.failureMessage}>
             {labels.translationFailed}
           </Text>
           <Button variant="tinted" label={labels.retry} onPress={() => session.load()} />
@@ -77,11 +77,20 @@ const useStyles = createStylesHook((colors) => ({
   card: { gap: 6, paddingVertical: 14 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flex: 1 },
-  // Reserves a line and a wrapped label, so that the chips stay put when the translation arrives.
-  content: { minHeight: 69, gap: 6, justifyContent: 'space-between' },
+  // Reserves two lines and the label, so that the chips stay put when the translation arrives.
+  content: { minHeight: 84, gap: 6, justifyContent: 'space-between' },
   skeleton: { gap: 12, paddingTop: 6 },
   skeletonLine: { height: 12, borderRadius: 6, backgroundColor: colors.separator },
   shortLine: { width: '60%' },
   modelMessage: { marginBottom: 6 },
-  failure: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  failure: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+  },
+  failureMessage: { flexShrink: 1 },
 }));

@@ -29,7 +29,8 @@ function createLine({ thai, translation, note }: Phrase, lexicon: Lexicon, machi
   const { tokens } = analyzeSelection({ text: thai, isShortened: false }, lexicon);
   const readings = tokens.flatMap(({ ipa }) => ipa ?? []);
   const katakana = readings.map((ipa) => convertToKatakana(ipa)).join(' ');
-  const labeledTranslation = translation && `${translation}\n(${machineLabel})`;
+  const labeledTranslation =
+    translation && `${translation}\n(${machineLabel.replaceAll('\n', ', ')})`;
   return [thai, katakana, readings.join(' '), labeledTranslation, note].map(escapeField).join('\t');
 }
 

@@ -31,7 +31,7 @@ export function UndoBar({ phrase }: { phrase: Phrase }) {
   return (
     <View testID="undo-bar" style={[styles.container, { bottom: bottom + 12 }]}>
       <Animated.View entering={FadeInDown} style={styles.bar}>
-        <Text variant="callout" style={styles.message}>
+        <Text variant="callout" color="background" style={styles.message}>
           {t('phrases.deleted')}
         </Text>
         <Button
@@ -60,9 +60,7 @@ const useStyles = createStylesHook((colors) => ({
     padding: 6,
     paddingLeft: 20,
     borderRadius: 28,
-    borderWidth: 1,
-    borderColor: colors.separator,
-    backgroundColor: colors.card,
+    backgroundColor: colors.text,
     boxShadow: '0 6px 24px rgba(0, 0, 0, 0.18)',
   },
   message: { flexShrink: 1 },

@@ -12,7 +12,9 @@ import {
   SelectIllustration,
 } from './step-illustrations';
 
-const CARD_WIDTH = 288;
+const MAX_CARD_WIDTH = 288;
+/** The part of the window that shows the margin and the edge of the next card. */
+const RESERVED_WIDTH = 64;
 const CARD_GAP = 10;
 /** From this width the four cards form a grid. */
 const GRID_WINDOW_WIDTH = 600;
@@ -48,9 +50,11 @@ export function StepCards() {
   const styles = useStyles();
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
-  const isWide = useWindowDimensions().width >= GRID_WINDOW_WIDTH;
+  const windowWidth = useWindowDimensions().width;
+  const isWide = windowWidth >= GRID_WINDOW_WIDTH;
+  const width = Math.min(MAX_CARD_WIDTH, windowWidth - RESERVED_WIDTH);
   const isCarousel = !isWide && !isLargeText;
-  const widthStyle = isLargeText ? styles.fullWidth : isWide ? styles.halfWidth : styles.fixedWidth;
+  const widthStyle = isLargeText ? styles.fullWidth : isWide ? styles.halfWidth : { width };
 
   const cards = useSteps().map(({ title, detail, Illustration }, index) => (
     <Card
@@ -84,7 +88,7 @@ export function StepCards() {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      snapToInterval={CARD_WIDTH + CARD_GAP}
+      snapToInterval={width + CARD_GAP}
       decelerationRate="fast"
       style={styles.carousel}
       contentContainerStyle={styles.carouselContent}
@@ -99,7 +103,6 @@ const useStyles = createStylesHook((colors) => ({
   carouselContent: { paddingHorizontal: SCREEN_MARGIN, gap: CARD_GAP },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
   card: { padding: 12 },
-  fixedWidth: { width: CARD_WIDTH },
   halfWidth: { flexBasis: '45%', flexGrow: 1 },
   fullWidth: { width: '100%' },
   illustration: {

@@ -197,7 +197,7 @@ export const en = {
     dictionaryFooter:
       'The entries were written with an AI language model and can contain mistakes. Word frequencies draw on PyThaiNLP’s corpus counts (CC0).',
     translation: 'Machine translation',
-    licenses: 'Licences',
+    licenses: 'Licenses',
   },
   link: {
     askTitle: 'Your question is ready',

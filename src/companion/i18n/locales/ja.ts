@@ -98,7 +98,7 @@ export const ja: typeof en = {
     noResultsTitle: '結果なし',
     noResults: '「{{query}}」に一致するものはありません。短い語で検索してみてください。',
     noTranslation: '訳はまだありません',
-    deleted: 'フレーズを削除しました',
+    deleted: '削除しました',
     undo: '取り消す',
     export: 'Anki用に書き出す',
     full: 'さらに保存するには、フレーズを削除するかアップグレードしてください。',
@@ -144,7 +144,7 @@ export const ja: typeof en = {
     about: 'このアプリについて',
   },
   upgrade: {
-    title: 'もっと読む、もっと残す',
+    title: 'もっと読んで、残す',
     subtitle: '買い切り。月額料金はありません。',
     languages: '7つの解説言語',
     phrases: 'フレーズを{{limit, number}}件保存',
