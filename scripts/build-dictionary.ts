@@ -10,8 +10,12 @@ import { BUILT_DICTIONARY_DIRECTORY, DATA_DIRECTORY } from './paths';
 import { packGrammarTexts } from './rules/pack-grammar-texts';
 import { packRules } from './rules/pack-rules';
 
+/** Writes by rename, so that a running dev server never reads half a file. */
 function writeJsonFile(name: string, content: unknown): void {
-  fs.writeFileSync(path.join(BUILT_DICTIONARY_DIRECTORY, `${name}.json`), JSON.stringify(content));
+  const filePath = path.join(BUILT_DICTIONARY_DIRECTORY, `${name}.json`);
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  fs.writeFileSync(temporaryPath, JSON.stringify(content));
+  fs.renameSync(temporaryPath, filePath);
 }
 
 function buildDictionary(): void {
