@@ -2,8 +2,9 @@ import path from 'node:path';
 
 import { PARTS_OF_SPEECH } from '../../src/engine/dictionary/entry';
 import type { PackedRules } from '../../src/engine/dictionary/packed-format';
-import { PatternCompiler } from '../../src/engine/rules/pattern-syntax';
+import { compilePattern, getAnchorAtoms } from '../../src/engine/rules/pattern-syntax';
 import { ANY_HEADWORD } from '../../src/engine/rules/rule-set';
+import { TermTestCompiler } from '../../src/engine/rules/term-tests';
 import type { SourceEntry } from '../dictionary/source-rows';
 import { readTsvDirectory, readTsvFile } from '../tsv';
 
@@ -54,8 +55,8 @@ function checkSense(thai: string, sense: string, entries: Entries): void {
   }
 }
 
-function checkPattern(pattern: string, compiler: PatternCompiler, entries: Entries): void {
-  compiler.compilePattern(pattern);
+function checkPattern(pattern: string, compiler: TermTestCompiler, entries: Entries): void {
+  compilePattern(pattern, compiler);
   for (const [, thai = '', sense = ''] of pattern.matchAll(/([ก-๎.]+):([\w-]+)/g)) {
     checkSense(thai, sense, entries);
   }
@@ -71,7 +72,7 @@ function getAnchorKey(atom: string): string {
 export function packRules(dataDirectory: string, entries: Entries): PackedRules {
   const classRows = readWordClassRows(dataDirectory);
   const wordClasses = packWordClasses(classRows);
-  const compiler = new PatternCompiler(wordClasses);
+  const compiler = new TermTestCompiler(wordClasses);
   const rules: PackedRules = { wordClasses, senseRules: {}, grammarRules: {} };
   const errors: string[] = [];
 
@@ -100,7 +101,7 @@ export function packRules(dataDirectory: string, entries: Entries): PackedRules 
   forEachRow(grammarRows, ({ id, pattern }) => {
     checkPattern(pattern, compiler, entries);
     const rank = grammarRows.findIndex((row) => row.id === id);
-    for (const anchorKey of new Set(compiler.getAnchorAtoms(pattern).map(getAnchorKey))) {
+    for (const anchorKey of new Set(getAnchorAtoms(pattern, compiler).map(getAnchorKey))) {
       (rules.grammarRules[anchorKey] ??= []).push([id, rank, pattern]);
     }
   });

@@ -1,7 +1,8 @@
 import type { Lexicon } from '../dictionary/lexicon';
 import { type MatchedTerm, matchPattern } from './match-pattern';
+import type { GrammarRule } from './rule-set';
 import { selectSenses } from './select-senses';
-import { expandTerms, type Term } from './terms';
+import { expandTerm, type Term } from './terms';
 
 export const MAX_GRAMMAR_POINT_COUNT = 5;
 
@@ -17,12 +18,14 @@ export interface GrammarPoint {
 function createGrammarTerms(terms: Term[], lexicon: Lexicon): Term[] {
   const { rules } = lexicon;
   const shouldExpand = rules.getTermTest('@split');
-  if (!terms.some(shouldExpand)) return terms;
-  const expandedTerms = expandTerms(terms, shouldExpand, lexicon);
-  const originalTerms = new Set(terms);
-  const newIndexes = [...expandedTerms.keys()].filter(
-    (index) => !originalTerms.has(expandedTerms[index]!),
-  );
+  const expandedTerms: Term[] = [];
+  const newIndexes: number[] = [];
+  for (const term of terms) {
+    for (const expandedTerm of expandTerm(term, shouldExpand, lexicon)) {
+      if (expandedTerm !== term) newIndexes.push(expandedTerms.length);
+      expandedTerms.push(expandedTerm);
+    }
+  }
   selectSenses(expandedTerms, rules, newIndexes);
   return expandedTerms;
 }
@@ -34,19 +37,22 @@ const getTokenIndexes = (matchedTerms: MatchedTerm[]) => [
 /** Returns the most useful grammar points, each at its first occurrence. */
 export function findGrammarPoints(terms: Term[], lexicon: Lexicon): GrammarPoint[] {
   const grammarTerms = createGrammarTerms(terms, lexicon);
-  const matches = new Map<string, { rank: number; matchedTerms: MatchedTerm[] }>();
+  const candidates: { rule: GrammarRule; index: number }[] = [];
   grammarTerms.forEach((term, index) => {
-    for (const { ruleId, rank, pattern } of lexicon.rules.getGrammarRules(term)) {
-      const matchedTerms = !matches.has(ruleId) && matchPattern(pattern, grammarTerms, index);
-      if (matchedTerms) matches.set(ruleId, { rank, matchedTerms });
-    }
+    for (const rule of lexicon.rules.getGrammarRules(term)) candidates.push({ rule, index });
   });
-  return [...matches]
-    .sort(([, left], [, right]) => left.rank - right.rank)
-    .slice(0, MAX_GRAMMAR_POINT_COUNT)
-    .map(([ruleId, { matchedTerms }]) => ({
-      ruleId,
+  candidates.sort((left, right) => left.rule.rank - right.rule.rank);
+  const points: GrammarPoint[] = [];
+  for (const { rule, index } of candidates) {
+    if (points.length === MAX_GRAMMAR_POINT_COUNT) break;
+    if (points.at(-1)?.ruleId === rule.ruleId) continue;
+    const matchedTerms = matchPattern(rule.pattern, grammarTerms, index);
+    if (!matchedTerms) continue;
+    points.push({
+      ruleId: rule.ruleId,
       tokenIndexes: getTokenIndexes(matchedTerms),
       keyTokenIndexes: getTokenIndexes(matchedTerms.filter(({ isKey }) => isKey)),
-    }));
+    });
+  }
+  return points;
 }

@@ -1,7 +1,8 @@
 import type { Entry, PartOfSpeech } from '../dictionary/entry';
 import type { Token, TokenKind } from '../token';
 import { matchPattern } from './match-pattern';
-import { PatternCompiler } from './pattern-syntax';
+import { compilePattern } from './pattern-syntax';
+import { TermTestCompiler } from './term-tests';
 import { createTerms } from './terms';
 
 function createEntry(spelling: string, senses: string, standardForm: string | null = null): Entry {
@@ -47,7 +48,7 @@ function createToken(word: string): Token {
 
 /** Returns the words of the first match in `text`, whose tokens are separated by "·". */
 function findMatch(source: string, text: string) {
-  const pattern = new PatternCompiler(WORD_CLASSES).compilePattern(source);
+  const pattern = compilePattern(source, new TermTestCompiler(WORD_CLASSES));
   const terms = createTerms(text.split('·').map(createToken));
   const match = terms.map((_, index) => matchPattern(pattern, terms, index)).find(Boolean);
   return match?.map(({ term, isKey }) => (isKey ? `[${term.token.word}]` : term.token.word));

@@ -1,4 +1,5 @@
-import type { Element, Pattern, TermTest } from './pattern-syntax';
+import type { Element, Pattern } from './pattern-syntax';
+import type { TermTest } from './term-tests';
 import type { Term } from './terms';
 
 /** Both bounds keep matching linear in the length of the text. */

@@ -1,7 +1,9 @@
 import type { Entry } from '../dictionary/entry';
 import type { PackedRules } from '../dictionary/packed-format';
+import { getOrCreate } from './get-or-create';
 import { memoizeByTerm } from './memoize-by-term';
-import { type Pattern, PatternCompiler, type TermTest } from './pattern-syntax';
+import { compilePattern, type Pattern } from './pattern-syntax';
+import { type TermTest, TermTestCompiler } from './term-tests';
 import { getLastPart, getStandardWord, getTermPartOfSpeech, type Term } from './terms';
 
 /** Stands for every headword in a sense rule. */
@@ -34,25 +36,20 @@ function getAnchorKeys(term: Term): Set<string> {
   return new Set([...wordKeys, getTermPartOfSpeech(term)]);
 }
 
-function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
-  if (!cache.has(key)) cache.set(key, create());
-  return cache.get(key)!;
-}
-
 /** The sense and grammar rules. Each is compiled when a text first needs it. */
 export class RuleSet {
-  private readonly compiler: PatternCompiler;
+  private readonly compiler: TermTestCompiler;
   private readonly wordSets = new Map<string, Set<string>>();
   private readonly patterns = new Map<string, Pattern>();
   private readonly senseRules = new Map<Entry, SenseRule[]>();
 
   constructor(private readonly packed: PackedRules) {
-    this.compiler = new PatternCompiler(packed.wordClasses);
+    this.compiler = new TermTestCompiler(packed.wordClasses);
   }
 
   /** Returns the entry's own rules, then the general rules for its parts of speech. */
   getSenseRules(entry: Entry): SenseRule[] {
-    return this.senseRules.get(entry) ?? this.compileSenseRules(entry);
+    return getOrCreate(this.senseRules, entry, () => this.compileSenseRules(entry));
   }
 
   /** Returns the grammar rules whose anchor matches `term`. */
@@ -76,20 +73,19 @@ export class RuleSet {
   }
 
   getPattern(source: string): Pattern {
-    return getOrCreate(this.patterns, source, () => this.compiler.compilePattern(source));
+    return getOrCreate(this.patterns, source, () => compilePattern(source, this.compiler));
   }
 
   private compileSenseRules(entry: Entry): SenseRule[] {
     const { senseRules } = this.packed;
     const rules = [...(senseRules[entry.thai] ?? []), ...(senseRules[ANY_HEADWORD] ?? [])]
-      .map(([sense, source]) => ({
-        senseIndex: findSenseIndex(entry, sense),
-        pattern: this.getPattern(source),
-      }))
+      .map(([sense, source]) => ({ senseIndex: findSenseIndex(entry, sense), source }))
       .filter(({ senseIndex }) => senseIndex !== -1);
     // The first sense is the default, so the last rules that select it need not run.
     while (rules.at(-1)?.senseIndex === 0) rules.pop();
-    this.senseRules.set(entry, rules);
-    return rules;
+    return rules.map(({ senseIndex, source }) => ({
+      senseIndex,
+      pattern: this.getPattern(source),
+    }));
   }
 }

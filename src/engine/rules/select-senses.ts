@@ -14,15 +14,26 @@ function selectSense(terms: Term[], index: number, rules: RuleSet): void {
   token.senseIndex = rule?.senseIndex ?? 0;
 }
 
+function precedesChange(terms: Term[], index: number): boolean {
+  const end = Math.min(terms.length, index + 1 + REVISION_DISTANCE);
+  for (let nextIndex = index + 1; nextIndex < end; nextIndex++) {
+    if (terms[nextIndex]!.token.senseIndex > 0) return true;
+  }
+  return false;
+}
+
 /**
  * Sets the `senseIndex` of the words at `indexes` by the first matching rule, or to the commonest
  * sense. In the first pass the words to the right still have their commonest sense, so a second
  * pass revises the words that precede a change.
  */
-export function selectSenses(terms: Term[], rules: RuleSet, indexes = [...terms.keys()]): void {
+export function selectSenses(
+  terms: Term[],
+  rules: RuleSet,
+  indexes = terms.map((_, index) => index),
+): void {
   for (const index of indexes) selectSense(terms, index, rules);
   for (const index of indexes) {
-    const followingTerms = terms.slice(index + 1, index + 1 + REVISION_DISTANCE);
-    if (followingTerms.some(({ token }) => token.senseIndex > 0)) selectSense(terms, index, rules);
+    if (precedesChange(terms, index)) selectSense(terms, index, rules);
   }
 }

@@ -60,22 +60,20 @@ export function createTerms(tokens: Token[]): Term[] {
   return terms;
 }
 
-/** Replaces each word that satisfies `shouldExpand` by its parts, or else by its standard form. */
-export function expandTerms(
-  terms: Term[],
+/** Returns the parts, or else the standard form, of a word that satisfies `shouldExpand`. */
+export function expandTerm(
+  term: Term,
   shouldExpand: (term: Term) => boolean,
   lexicon: Lexicon,
 ): Term[] {
-  return terms.flatMap((term) => {
-    const { token } = term;
-    if (token.kind !== 'word' || !token.entry || !shouldExpand(term)) return term;
-    const createTerm = (word: string) => ({
-      ...term,
-      token: { ...token, word, entry: lexicon.findEntry(word), senseIndex: 0 },
-    });
-    if (token.entry.parts.length === 0) return createTerm(getStandardWord(term));
-    return expandTerms(token.entry.parts.map(createTerm), shouldExpand, lexicon);
+  const { token } = term;
+  if (token.kind !== 'word' || !token.entry || !shouldExpand(term)) return [term];
+  const createTerm = (word: string) => ({
+    ...term,
+    token: { ...token, word, entry: lexicon.findEntry(word), senseIndex: 0 },
   });
+  if (token.entry.parts.length === 0) return [createTerm(getStandardWord(term))];
+  return token.entry.parts.flatMap((part) => expandTerm(createTerm(part), shouldExpand, lexicon));
 }
 
 /** A word without an entry, Thai or foreign, is most often a noun. */
