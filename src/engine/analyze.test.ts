@@ -15,6 +15,7 @@ describe('segmentation', () => {
     ['the longest word when it leaves no fragment', 'โรงพยาบาล', 'โรงพยาบาล'],
     ['a shorter word when the longest leaves a fragment', 'มากรุงเทพฯ', 'มา·กรุงเทพฯ'],
     ['an unknown word as one token', 'ฉันชอบเกล็อฟซ์มาก', 'ฉัน·ชอบ·เกล็อฟซ์·มาก'],
+    ['a run of short everyday words', 'โรยงาบนขนม', 'โรย·งา·บน·ขนม'],
     ['mistyped text like clean text', 'เเมว\u200Bท\u0E48\u0E35รัก', 'แมว·ที่รัก'],
     ['a stretched letter as its word', 'อร่อยมากกกกก', 'อร่อย·มาก'],
     ['a stretched letter before a word that starts with it', 'ชอบมากกกกินอีก', 'ชอบ·มาก·กิน·อีก'],

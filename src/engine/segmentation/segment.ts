@@ -9,9 +9,7 @@ const COSTS = {
   /** For a headword of frequency 0. Each frequency step subtracts 0.5. */
   headword: 9.6,
   /** Added to the spelling model's cost of the letters. */
-  unknownWord: 2.4,
-  /** For each function word, such as และ, that an unknown word would contain. */
-  containedFunctionWord: 2,
+  unknownWord: 3.2,
   unknownAbbreviation: 10,
   symbol: 3,
   missingFinalDot: 2,
@@ -20,8 +18,13 @@ const COSTS = {
   /** มากก, where the extra letter more often starts the next word. */
   doubledLetter: 3.5,
 };
-const MIN_FUNCTION_WORD_FREQUENCY = 12;
-const MIN_FUNCTION_WORD_LENGTH = 3;
+/** Added to an unknown word for each headword that it would contain. The first row that fits applies. */
+const CONTAINED_WORD_COSTS = [
+  // A function word, such as และ.
+  { minFrequency: 12, minLength: 3, cost: 2 },
+  // An everyday word, such as ขา.
+  { minFrequency: 9, minLength: 2, cost: 0.5 },
+];
 const UNKNOWN_ABBREVIATION = /[ก-ฮ]{1,5}\.(?:[ก-ฮ]{1,3}\.){0,4}/y;
 
 const isSymbol = (character?: string) =>
@@ -64,10 +67,7 @@ class RunSegmenter {
         lattice.addSegment(index, index + 1, null, COSTS.symbol);
         this.unknownWord.cost = Infinity;
       } else {
-        this.extendUnknownWord(
-          index,
-          matches.some((match) => this.isFunctionWord(index, match)),
-        );
+        this.extendUnknownWord(index, this.getContainedWordCost(index, matches));
       }
     }
     return lattice.getCheapestPath();
@@ -99,16 +99,18 @@ class RunSegmenter {
     this.lattice.addSegment(start, UNKNOWN_ABBREVIATION.lastIndex, null, COSTS.unknownAbbreviation);
   }
 
-  private isFunctionWord(start: number, { entryId, end }: HeadwordMatch): boolean {
-    return (
-      end - start >= MIN_FUNCTION_WORD_LENGTH &&
-      this.lattice.isBoundary(end) &&
-      this.lexicon.getFrequency(entryId) >= MIN_FUNCTION_WORD_FREQUENCY
-    );
+  private getContainedWordCost(start: number, matches: HeadwordMatch[]): number {
+    for (const { minFrequency, minLength, cost } of CONTAINED_WORD_COSTS) {
+      for (const { entryId, end } of matches) {
+        const isLongEnough = end - start >= minLength && this.lattice.isBoundary(end);
+        if (isLongEnough && this.lexicon.getFrequency(entryId) >= minFrequency) return cost;
+      }
+    }
+    return 0;
   }
 
   /** Adds the letter at `index` to the open unknown word, or starts a cheaper one there. */
-  private extendUnknownWord(index: number, startsFunctionWord: boolean): void {
+  private extendUnknownWord(index: number, containedWordCost: number): void {
     const { text, lattice, unknownWord } = this;
     const { spellingModel } = this.lexicon;
     const symbol = getLetterSymbol(text, index);
@@ -123,7 +125,7 @@ class RunSegmenter {
       unknownWord.start = index;
       unknownWord.cost = newWordCost;
     }
-    if (startsFunctionWord) unknownWord.cost += COSTS.containedFunctionWord;
+    unknownWord.cost += containedWordCost;
     const endCost = spellingModel.getCost(symbol, WORD_EDGE);
     lattice.addSegment(unknownWord.start, index + 1, null, unknownWord.cost + endCost);
   }
