@@ -2,15 +2,16 @@ import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 
 /**
- * Builds the dictionary and the extension at the start of every prebuild, because the Xcode project
- * lists the extension's resource directories. The EAS post-install hook runs only after prebuild.
+ * Builds the dictionary, the extension and the license notices at the start of every prebuild, because
+ * the Xcode project lists the extension's resource directories. The EAS post-install hook runs only
+ * after prebuild.
  */
 const withExtensionResources: ConfigPlugin = (config) =>
   withDangerousMod(config, [
     'ios',
     (modConfig) => {
       const { projectRoot } = modConfig.modRequest;
-      execFileSync('npm', ['run', 'build:extension'], { cwd: projectRoot, stdio: 'inherit' });
+      execFileSync('npm', ['run', 'build'], { cwd: projectRoot, stdio: 'inherit' });
       return modConfig;
     },
   ]);
