@@ -48,6 +48,10 @@
     box-shadow: 0 1px 8px #1b162612;
   }
 
+  .custom {
+    padding: 12px;
+  }
+
   .trailing {
     grid-column: 3;
     justify-self: end;

@@ -1,9 +1,9 @@
-import type { NativeStackHeaderProps } from 'expo-router';
+import type { NativeStackHeaderItem, NativeStackHeaderProps } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { NativeSyntheticEvent, TextInputFocusEventData } from 'react-native';
 
 import { Button } from '../../src/companion/components/button';
-import { Icon } from '../../src/companion/components/icon';
+import { Icon, type IconName, SYMBOLS } from '../../src/companion/components/icon';
 import { useLocalization } from '../../src/companion/i18n/use-localization';
 
 /** Sets --scroll-top on the header, which collapses its large title as the screen scrolls. */
@@ -20,6 +20,25 @@ function useScrollTracking() {
   }, []);
   return headerRef;
 }
+
+function BarItem({ item }: { item: NativeStackHeaderItem }) {
+  if (item.type === 'custom') return <div className="custom">{item.element}</div>;
+  if (item.type !== 'button') return null;
+  const symbol = item.icon?.type === 'sfSymbol' && item.icon.name;
+  const icon = (Object.keys(SYMBOLS) as IconName[]).find((name) => SYMBOLS[name].ios === symbol);
+  return (
+    <Button
+      variant="plain"
+      icon={icon}
+      isIconOnly={icon !== undefined}
+      label={item.label}
+      onPress={item.onPress}
+    />
+  );
+}
+
+const renderBarItems = (items: NativeStackHeaderItem[] = []) =>
+  items.map((item, index) => <BarItem key={index} item={item} />);
 
 /** A stand-in for the iOS navigation bar, drawn from the same screen options. */
 export function Header({ options, navigation, back }: NativeStackHeaderProps) {
@@ -43,7 +62,7 @@ export function Header({ options, navigation, back }: NativeStackHeaderProps) {
     >
       <div className="bar">
         <div className="item">
-          {options.headerLeft?.({})}
+          {renderBarItems(options.unstable_headerLeftItems?.({}))}
           {hasBackButton && (
             <Button
               variant="plain"
@@ -55,7 +74,9 @@ export function Header({ options, navigation, back }: NativeStackHeaderProps) {
           )}
         </div>
         {title && <h1>{title}</h1>}
-        <div className="item trailing">{options.headerRight?.({})}</div>
+        <div className="item trailing">
+          {renderBarItems(options.unstable_headerRightItems?.({}))}
+        </div>
       </div>
       {isLarge && (
         <div className="extension">

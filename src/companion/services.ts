@@ -25,7 +25,10 @@ export interface BillingService {
   verifyOwnership(): Promise<boolean>;
 }
 
-/** The system share sheet. Both methods resolve when it closes, whether or not anything is sent. */
+/**
+ * The system share sheet. A method rejects when sharing fails. It never settles when the user
+ * cancels inside the chosen app, so no control may wait for it.
+ */
 export interface SharingService {
   shareText(text: string): Promise<void>;
   shareFile(file: { name: string; content: string }): Promise<void>;

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { saveEntitlement } from '../../src/core/records/entitlement';
 import { loadRecords } from '../../src/core/records/load-records';
-import { FAKE_PRICE } from '../fakes/billing';
+import { FAKE_PRICE, FAKE_PURCHASE_KEY } from '../fakes/billing';
 import { createFakeSpeech } from '../fakes/system';
 import {
   advanceTime,
@@ -9,10 +10,11 @@ import {
   explainText,
   getPathname,
   launchApp,
+  pressBarButton,
   pressControl,
-  selectTab,
+  typeText,
 } from '../support/app';
-import { fillPhrases } from '../support/records';
+import { createDate, fillPhrases } from '../support/records';
 
 const UNKNOWN_WORD = 'เกล็อฟซ์';
 let device;
@@ -42,6 +44,18 @@ test('an unknown word counts once, although the explanation reloads', async () =
   ]);
 });
 
+test('a double tap on Explain counts an unknown word once', async () => {
+  await launchApp(device);
+  await typeText('Try it', UNKNOWN_WORD);
+  const button = screen.getByRole('button', { name: 'Explain' });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+  expect((await loadRecords(device.storage)).unknownWords).toMatchObject([{ count: 1 }]);
+});
+
 test('a failed translation can be retried', async () => {
   await device.translation.downloadModel('ja', () => {});
   device.scenario.isTranslationFailing = true;
@@ -54,6 +68,14 @@ test('a failed translation can be retried', async () => {
 test('a long text is shortened with a note', async () => {
   await openExplanation(`แมว${'x'.repeat(600)}`);
   expect(screen.getByText('Selection shortened to 500 characters')).toBeVisible();
+});
+
+test('Show all expands a long selection', async () => {
+  const text = `แมว${'x'.repeat(300)}`;
+  await openExplanation(text);
+  expect(screen.getByText(text).props.numberOfLines).toBe(4);
+  await pressControl('Show all');
+  expect(screen.getByText(text).props.numberOfLines).toBeUndefined();
 });
 
 test('a failed save is reported', async () => {
@@ -84,6 +106,16 @@ describe('at the phrase limit', () => {
   });
 });
 
+test('a full list offers no upgrade to its owner', async () => {
+  device.store.setItem(FAKE_PURCHASE_KEY, 'verified');
+  await saveEntitlement(device.storage, true, createDate());
+  await fillPhrases(device.storage, 1000);
+  await openExplanation('แมว');
+  await pressControl('Save phrase');
+  expect(screen.getByRole('button', { name: 'Delete old phrases' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Upgrade' })).toBeNull();
+});
+
 test('a part of a compound opens its own detail', async () => {
   await openExplanation('รถไฟ');
   await pressControl('รถไฟ');
@@ -94,7 +126,7 @@ test('a part of a compound opens its own detail', async () => {
 test('a second word does not show the detail of the first', async () => {
   await openExplanation('แมวกิน');
   await pressControl('แมว');
-  await pressControl('Close');
+  await pressBarButton('Close');
   await pressControl('กิน');
   expect(screen.getByRole('heading', { name: 'กิน' })).toBeVisible();
 });
@@ -112,15 +144,6 @@ test('Listen is absent without a Thai voice', async () => {
   await openExplanation('แมว');
   expect(screen.getByRole('button', { name: 'แมว' })).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Listen' })).toBeNull();
-});
-
-test('switching katakana off removes it from the sample', async () => {
-  await launchApp(device);
-  await selectTab('Settings');
-  expect(screen.getByText('チャン')).toBeVisible();
-  fireEvent(screen.getByRole('switch', { name: 'Katakana' }), 'valueChange', false);
-  await advanceTime();
-  expect(screen.queryByText('チャン')).toBeNull();
 });
 
 test('a phrase can be saved at the largest text size', async () => {

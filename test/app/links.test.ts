@@ -16,6 +16,7 @@ import {
   getPathname,
   launchApp,
   openLink,
+  pressBarButton,
   pressControl,
 } from '../support/app';
 import { createDate } from '../support/records';
@@ -56,7 +57,7 @@ describe.each([
 
   test('closing a linked sheet shows the tabs', async () => {
     await openUrl(createScreenUrl('upgrade'));
-    await pressControl('Close');
+    await pressBarButton('Close');
     expect(screen.getByText('Not yet enabled')).toBeVisible();
   });
 

@@ -7,6 +7,7 @@ import {
   createDevice,
   deleteRow,
   launchApp,
+  pressBarButton,
   pressControl,
   returnToForeground,
   selectTab,
@@ -57,6 +58,11 @@ describe('Phrases', () => {
     expect(screen.getByText('No results')).toBeVisible();
   });
 
+  test('quotes only the start of a long query', async () => {
+    await searchPhrases('x'.repeat(100_000));
+    expect(screen.getByText(/“x{40}…”/)).toBeVisible();
+  });
+
   test('deletes a row', async () => {
     await deleteRow('วลี 1');
     expect(listRowLabels(/วลี/)).toEqual(['วลี 2', 'วลี 0']);
@@ -93,8 +99,17 @@ describe('Phrases', () => {
 
   test('exports every phrase, also during a search', async () => {
     await searchPhrases('1');
-    await pressControl('Export for Anki');
+    await pressBarButton('Export for Anki');
     expect(device.sharing.files[0].content.match(/^วลี/gm)).toHaveLength(3);
+  });
+
+  test('exports again after a share that never settles', async () => {
+    const shareFile = jest
+      .spyOn(device.sharing, 'shareFile')
+      .mockReturnValue(new Promise(() => {}));
+    await pressBarButton('Export for Anki');
+    await pressBarButton('Export for Anki');
+    expect(shareFile).toHaveBeenCalledTimes(2);
   });
 });
 
@@ -125,7 +140,7 @@ describe('Unknown Words', () => {
     [false, 2],
   ])('after Clear All confirmed with %s, holds %i words', async (answer, wordCount) => {
     device.dialogs.answers.push(answer);
-    await pressControl('Clear All');
+    await pressBarButton('Clear All');
     expect(await loadWords()).toHaveLength(wordCount);
   });
 

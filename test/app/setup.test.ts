@@ -10,6 +10,7 @@ import {
   launchApp,
   pressControl,
   selectTab,
+  typeText,
 } from '../support/app';
 import { createDate } from '../support/records';
 
@@ -55,6 +56,12 @@ test('text without Thai gets a message', async () => {
   await launchApp(device);
   await explainText('hello ฿500');
   expect(screen.getByText(/There is no Thai here/)).toBeVisible();
+});
+
+test('Try it keeps only the start of a very long text', async () => {
+  await launchApp(device);
+  await typeText('Try it', 'ก'.repeat(5_000_000));
+  expect(screen.getByLabelText('Try it').props.value).toHaveLength(1000);
 });
 
 test('the interface follows the device language', async () => {

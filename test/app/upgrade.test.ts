@@ -8,6 +8,7 @@ import {
   advanceTime,
   createDevice,
   launchApp,
+  pressBarButton,
   pressControl,
   returnToForeground,
 } from '../support/app';
@@ -71,7 +72,7 @@ test('a later approval selects the language that led to Upgrade', async () => {
   device.scenario.purchaseOutcome = 'pending';
   await pickKorean();
   await pressControl(BUY_LABEL);
-  await pressControl('Close');
+  await pressBarButton('Close');
   await act(() => device.billing.approvePendingPurchase());
   await advanceTime();
   expect(await readLanguage()).toBe('ko');
@@ -79,7 +80,7 @@ test('a later approval selects the language that led to Upgrade', async () => {
 
 test('closing Upgrade forgets the language that led to it', async () => {
   await pickKorean();
-  await pressControl('Close');
+  await pressBarButton('Close');
   await act(() => device.billing.approvePendingPurchase());
   await advanceTime();
   expect(await readLanguage()).toBe('ja');

@@ -89,6 +89,16 @@ export async function pressControl(name, role = 'button') {
   await advanceTime();
 }
 
+/** Presses a native navigation bar button of the topmost screen that has it. */
+export async function pressBarButton(label) {
+  const findButton = ({ props }) =>
+    props.headerRightBarButtonItems?.find(({ title }) => title === label);
+  const header = screen.UNSAFE_getAllByType('RNSScreenStackHeaderConfig').findLast(findButton);
+  const nativeEvent = { buttonId: findButton(header).buttonId };
+  fireEvent(header, 'pressHeaderBarButtonItem', { nativeEvent });
+  await advanceTime();
+}
+
 export async function selectTab(title) {
   const tab = screen
     .UNSAFE_getAllByType('RNSTabsScreenIOS')

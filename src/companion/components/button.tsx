@@ -10,6 +10,7 @@ import {
 import { type ColorName, MIN_TOUCH_SIZE, PRESSED_STYLE, useTheme } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
+import { useThrottledPress } from './use-throttled-press';
 
 /** A bar of buttons must leave room for the content at the largest text size. */
 const MAX_LABEL_SCALE = 1.8;
@@ -51,6 +52,7 @@ export function Button(props: ButtonProps) {
   } = props;
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
+  const handlePress = useThrottledPress(onPress);
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const hasRoomForIcon = !isBusy && !(isLarge && isNarrow);
   return (
@@ -59,7 +61,7 @@ export function Button(props: ButtonProps) {
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.button,
         background && { backgroundColor: colors[background] },
@@ -96,14 +98,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: 96,
     maxWidth: '100%',
     paddingHorizontal: 16,
     paddingVertical: 6,
     borderRadius: 26,
   },
   large: { minHeight: 50, paddingHorizontal: 12 },
-  iconOnly: { paddingHorizontal: 0, paddingVertical: 0 },
+  iconOnly: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 0, paddingVertical: 0 },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
   regularLabel: { fontSize: 15 },

@@ -6,20 +6,27 @@ import ReanimatedSwipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useLocalization } from '../i18n/use-localization';
-import { CARD_RADIUS, createStylesHook, PRESSED_STYLE } from '../theme';
+import { createStylesHook, PRESSED_STYLE } from '../theme';
 import { Icon } from './icon';
 import { PressableRow } from './row';
+import { ListCell, type ListPosition } from './section';
 import { Text } from './text';
 import { ThaiButtonElement, UNGROUPED_PRESSABLE_PROPS } from './thai-button-element';
 
-interface DeletableRowProps {
+interface DeletableRowProps extends ListPosition {
   thai: string;
   /** Shown at the trailing edge. `children` are shown under the Thai text. */
   accessory?: ReactNode;
-  isFirst: boolean;
-  isLast: boolean;
   onPress(): void;
   onDelete(): void;
+}
+
+/** As in the system's lists, swiping a row closes the one that was open. */
+let openSwipeable: SwipeableMethods | null = null;
+
+function setOpenSwipeable(swipeable: SwipeableMethods | null) {
+  if (openSwipeable !== swipeable) openSwipeable?.close();
+  openSwipeable = swipeable;
 }
 
 /** A row of a virtualized card. Deleting takes a swipe and a tap, or the VoiceOver action. */
@@ -29,6 +36,11 @@ export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
   const { t } = useLocalization();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiped = useRef(false);
+
+  function startSwipe() {
+    isSwiped.current = true;
+    setOpenSwipeable(swipeable.current);
+  }
 
   function deleteRow() {
     void impactAsync();
@@ -51,12 +63,12 @@ export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
   );
 
   return (
-    <View style={[styles.container, isFirst && styles.first, isLast && styles.last]}>
+    <ListCell isFirst={isFirst} isLast={isLast}>
       <ReanimatedSwipeable
         ref={swipeable}
         overshootRight={false}
         renderRightActions={renderDeleteButton}
-        onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+        onSwipeableOpenStartDrag={startSwipe}
         onSwipeableClose={() => (isSwiped.current = false)}
       >
         <PressableRow {...UNGROUPED_PRESSABLE_PROPS} onPress={() => !isSwiped.current && onPress()}>
@@ -69,7 +81,7 @@ export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
               }
             >
               <Text variant="thaiRow" language="th" numberOfLines={2}>
-                {thai}
+                {thai.replace(/\s+/g, ' ')}
               </Text>
             </ThaiButtonElement>
             {children}
@@ -77,14 +89,11 @@ export function DeletableRow(props: PropsWithChildren<DeletableRowProps>) {
           {accessory}
         </PressableRow>
       </ReanimatedSwipeable>
-    </View>
+    </ListCell>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { overflow: 'hidden', borderCurve: 'continuous', backgroundColor: colors.card },
-  first: { borderTopLeftRadius: CARD_RADIUS, borderTopRightRadius: CARD_RADIUS },
-  last: { borderBottomLeftRadius: CARD_RADIUS, borderBottomRightRadius: CARD_RADIUS },
   texts: { flex: 1 },
   deleteButton: {
     minWidth: 84,

@@ -20,12 +20,13 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
           {message}
         </Text>
       )}
-      <View style={styles.spaced}>{children}</View>
+      <View style={[styles.spaced, styles.actions]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 8, paddingHorizontal: 24 },
+  actions: { minWidth: 160, maxWidth: '100%' },
   spaced: { marginTop: 10 },
 });

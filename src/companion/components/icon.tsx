@@ -5,7 +5,7 @@ import { type ColorName, useTheme } from '../theme';
 
 const MAX_ICON_SCALE = 1.5;
 
-const SYMBOLS = {
+export const SYMBOLS = {
   back: { ios: 'chevron.left', web: 'arrow_back_ios_new' },
   bookmark: { ios: 'bookmark', web: 'bookmark' },
   chart: { ios: 'chart.bar', web: 'bar_chart' },
@@ -18,6 +18,7 @@ const SYMBOLS = {
   close: { ios: 'xmark', web: 'close' },
   device: { ios: 'iphone', web: 'smartphone' },
   download: { ios: 'arrow.down.circle', web: 'download' },
+  externalLink: { ios: 'arrow.up.right', web: 'north_east' },
   gear: { ios: 'gearshape', web: 'settings' },
   globe: { ios: 'globe', web: 'language' },
   hidden: { ios: 'eye.slash', web: 'visibility_off' },

@@ -1,17 +1,11 @@
-import { type PropsWithChildren, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
 
 import { CARD_RADIUS, createStylesHook } from '../theme';
 import { Icon } from './icon';
 import { WrappingRow } from './screen';
 import { Text } from './text';
-
-/** Has VoiceOver read `message` when it appears or changes. iOS has no live regions. */
-export function useAnnouncement(message: string | undefined | false): void {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-}
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   title?: string;
@@ -47,7 +41,11 @@ export function Notice({
           )}
         </View>
       </View>
-      {children && <WrappingRow>{children}</WrappingRow>}
+      {children && (
+        <View style={styles.actions}>
+          <WrappingRow>{children}</WrappingRow>
+        </View>
+      )}
     </View>
   );
 }
@@ -57,5 +55,7 @@ const useStyles = createStylesHook((colors) => ({
   warning: { backgroundColor: colors.warningBackground },
   info: { backgroundColor: colors.accentBackground },
   content: { flexDirection: 'row', gap: 10 },
+  // Aligns the buttons with the text beside the icon.
+  actions: { paddingLeft: 30 },
   texts: { flex: 1, gap: 2 },
 }));

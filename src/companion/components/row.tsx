@@ -1,16 +1,22 @@
+import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, View } from 'react-native';
 
 import { type ColorName, createStylesHook, useIsLargeText } from '../theme';
 import { Icon, type IconName, IconTile } from './icon';
 import { Text, type TextProps } from './text';
+import { useThrottledPress } from './use-throttled-press';
+
+type PressableRowProps = Omit<PressableProps, 'style' | 'onPress'> & { onPress(): void };
 
 /** The padded line of a card that highlights while pressed. */
-export function PressableRow(props: Omit<PressableProps, 'style'>) {
+export function PressableRow({ onPress, ...props }: PressableRowProps) {
   const styles = useStyles();
+  const handlePress = useThrottledPress(onPress);
   return (
     <Pressable
       role="button"
+      onPress={handlePress}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...props}
     />
@@ -19,7 +25,7 @@ export function PressableRow(props: Omit<PressableProps, 'style'>) {
 
 export const Chevron = () => <Icon name="chevronRight" size={16} color="secondaryText" />;
 
-interface RowProps extends Omit<PressableProps, 'style' | 'children'> {
+interface RowProps extends Partial<Omit<PressableRowProps, 'children'>> {
   title: string;
   titleLanguage?: TextProps['language'];
   titleVariant?: TextProps['variant'];
@@ -41,6 +47,7 @@ export function Row(props: RowProps) {
     icon,
     color,
     accessory,
+    onPress,
     ...pressableProps
   } = props;
   const styles = useStyles();
@@ -61,15 +68,34 @@ export function Row(props: RowProps) {
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
-      {accessory === undefined && props.onPress ? <Chevron /> : accessory}
+      {accessory === undefined && onPress ? <Chevron /> : accessory}
     </>
   );
-  if (props.onPress) return <PressableRow {...pressableProps}>{content}</PressableRow>;
+  if (onPress) {
+    return (
+      <PressableRow {...pressableProps} onPress={onPress}>
+        {content}
+      </PressableRow>
+    );
+  }
   // An accessory such as a switch must stay reachable, so it is not grouped with the texts.
   return (
     <View accessible={!accessory} style={styles.row}>
       {content}
     </View>
+  );
+}
+
+/** Opens `url` in the browser. */
+export function LinkRow({ title, url }: { title: string; url: string }) {
+  return (
+    <Row
+      role="link"
+      title={title}
+      color="accent"
+      accessory={<Icon name="externalLink" size={16} />}
+      onPress={() => openURL(url)}
+    />
   );
 }
 

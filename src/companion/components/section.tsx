@@ -4,14 +4,27 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { CARD_RADIUS, createStylesHook } from '../theme';
 import { Text } from './text';
 
-export function SectionHeader({ title, accessory }: { title: string; accessory?: ReactNode }) {
+interface SectionHeaderProps {
+  title: string;
+  caption?: string | false;
+  accessory?: ReactNode;
+}
+
+export function SectionHeader({ title, caption, accessory }: SectionHeaderProps) {
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="label" color="secondaryText" style={styles.title}>
-        {title}
-      </Text>
-      {accessory}
+      <View style={styles.titleLine}>
+        <Text role="heading" variant="label" color="secondaryText" style={styles.title}>
+          {title}
+        </Text>
+        {accessory}
+      </View>
+      {caption && (
+        <Text variant="caption" color="secondaryText">
+          {caption}
+        </Text>
+      )}
     </View>
   );
 }
@@ -64,14 +77,24 @@ export function RowGroup({ children }: PropsWithChildren) {
   );
 }
 
+export interface ListPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row's part of the card that a virtualized list forms. */
+export function ListCell({ isFirst, isLast, children }: PropsWithChildren<ListPosition>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.surface, !isFirst && styles.squareTop, !isLast && styles.squareBottom]}>
+      {children}
+    </View>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 4,
-    paddingBottom: 8,
-  },
+  header: { gap: 2, paddingHorizontal: 4, paddingBottom: 8 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   title: { flex: 1 },
   footer: { paddingHorizontal: 4, paddingTop: 8 },
   surface: {
@@ -80,6 +103,8 @@ const useStyles = createStylesHook((colors) => ({
     borderCurve: 'continuous',
     overflow: 'hidden',
   },
+  squareTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  squareBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   padding: { padding: 16, gap: 10 },
   separatorBackground: { backgroundColor: colors.card, paddingLeft: 16 },
   separator: { height: StyleSheet.hairlineWidth, backgroundColor: colors.separator },

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../theme';
 import { type IconName, IconTile } from './icon';
 import { Card, RowGroup } from './section';
 import { Text } from './text';
-import { useIsLargeText } from '../theme';
 
 export interface Topic {
   icon: IconName;

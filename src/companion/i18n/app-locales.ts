@@ -1,3 +1,6 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
 import { i18n, resolveInterfaceLanguage } from '../../core/i18n/i18n';
 import { LANGUAGES } from '../../engine/language';
 import { de } from './locales/de';

@@ -1,29 +1,9 @@
-import { type NativeStackNavigationOptions, router, Stack } from 'expo-router';
+import { type NativeStackNavigationOptions, Stack } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 
 import { useAppContext } from '../app-context';
-import { Button } from '../components/button';
 import { useLocalization } from '../i18n/use-localization';
-
-/** Returns to the previous screen, or to Setup when a link opened the only one. */
-export function closeScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/setup');
-}
-
-export function CloseButton() {
-  const { labels } = useLocalization();
-  return (
-    <Button variant="plain" icon="close" isIconOnly label={labels.close} onPress={closeScreen} />
-  );
-}
-
-export const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  title: '',
-  presentation: 'modal',
-  headerRight: () => <CloseButton />,
-};
 
 /** From this iOS version, the system itself blurs what scrolls under a transparent bar. */
 const SCROLL_EDGE_EFFECT_VERSION = 26;

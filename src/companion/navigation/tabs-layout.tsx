@@ -13,7 +13,8 @@ const TABS = [
 export function TabsLayout() {
   const { t } = useLocalization();
   return (
-    <NativeTabs tintColor={useTheme().colors.accent}>
+    // Before iOS 26, the bar misses the scroll edge of a FlatList and stays transparent over its rows.
+    <NativeTabs tintColor={useTheme().colors.accent} disableTransparentOnScrollEdge>
       {TABS.map(({ name, labelKey, symbol }) => (
         <NativeTabs.Trigger key={name} name={name}>
           <NativeTabs.Trigger.Icon sf={{ default: symbol, selected: `${symbol}.fill` }} />

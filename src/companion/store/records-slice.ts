@@ -24,12 +24,13 @@ const initialState: RecordsState = {
   deletedPhrase: null,
 };
 
-/** Keeps the previous array when nothing changed, so that the search index is not rebuilt. */
+/** Keeps the object of each unchanged phrase, so that it is not indexed or rendered again. */
 function reusePhrases(previous: Phrase[], loaded: Phrase[]): Phrase[] {
-  const isUnchanged =
-    previous.length === loaded.length &&
-    loaded.every((phrase, index) => shallowEqual(phrase, previous[index]));
-  return isUnchanged ? previous : loaded;
+  const previousById = new Map(previous.map((phrase) => [phrase.id, phrase]));
+  return loaded.map((phrase) => {
+    const previousPhrase = previousById.get(phrase.id);
+    return previousPhrase && shallowEqual(previousPhrase, phrase) ? previousPhrase : phrase;
+  });
 }
 
 /** A copy of the shared store, which is the source of truth. */

@@ -1,15 +1,21 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { dictionaryStatistics } from '../../adapters/bundled-dictionary';
-import { AppIcon, Icon } from '../../components/icon';
-import { Row } from '../../components/row';
+import { AppIcon } from '../../components/icon';
+import { LinkRow, Row } from '../../components/row';
 import { Screen } from '../../components/screen';
 import { Card, RowGroup, Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
-import { GOOGLE_DISCLAIMER, GOOGLE_TRANSLATE_URL, LICENSES } from './legal-notices';
+import { GOOGLE_DISCLAIMER, GOOGLE_TRANSLATE_URL } from './google-attribution';
+
+const COUNT_ROWS = [
+  ['about.coreWords', dictionaryStatistics.coreEntryCount],
+  ['about.newsWords', dictionaryStatistics.newsEntryCount],
+  ['about.sevenLanguageWords', dictionaryStatistics.sevenLanguageEntryCount],
+] as const;
 
 export function AboutScreen() {
   const { t, labels, language } = useLocalization();
@@ -29,25 +35,17 @@ export function AboutScreen() {
       </View>
       <Section title={t('about.dictionary')} footer={t('about.dictionaryFooter')}>
         <RowGroup>
-          <Row
-            title={t('about.coreWords')}
-            value={dictionaryStatistics.coreEntryCount.toLocaleString(language)}
-          />
-          <Row
-            title={t('about.newsWords')}
-            value={dictionaryStatistics.newsEntryCount.toLocaleString(language)}
-          />
+          {COUNT_ROWS.map(([labelKey, count]) => (
+            <Row key={labelKey} title={t(labelKey)} value={count.toLocaleString(language)} />
+          ))}
+          <Card>
+            <Text variant="callout">{t('about.authorship')}</Text>
+          </Card>
         </RowGroup>
       </Section>
       <Section title={t('about.translation')}>
         <RowGroup>
-          <Row
-            role="link"
-            title={labels.googleAttribution}
-            color="accent"
-            accessory={<Icon name="link" />}
-            onPress={() => openURL(GOOGLE_TRANSLATE_URL)}
-          />
+          <LinkRow title={labels.googleAttribution} url={GOOGLE_TRANSLATE_URL} />
           <Card>
             <Text variant="caption" color="secondaryText" language="en">
               {GOOGLE_DISCLAIMER}
@@ -55,13 +53,9 @@ export function AboutScreen() {
           </Card>
         </RowGroup>
       </Section>
-      <Section title={t('about.licenses')}>
-        <RowGroup>
-          {LICENSES.map(({ license, components }) => (
-            <Row key={license} title={license} titleVariant="headline" subtitle={components} />
-          ))}
-        </RowGroup>
-      </Section>
+      <RowGroup>
+        <Row title={t('about.licenses')} onPress={() => router.navigate('/licenses')} />
+      </RowGroup>
     </Screen>
   );
 }

@@ -3,13 +3,14 @@ import { router } from 'expo-router';
 
 import type { ExplanationSession, SaveState } from '../../../core/explanation/session';
 import { Button } from '../../components/button';
-import { Notice, useAnnouncement } from '../../components/notice';
-import { UpgradeButton } from '../../components/record-list';
+import { Notice } from '../../components/notice';
+import { useAnnouncement } from '../../components/use-announcement';
+import { UpgradeButton } from '../../components/navigation-buttons';
 import { GROW_STYLE } from '../../components/screen';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reloadRecords } from '../../store/records-thunks';
-import { selectLimits } from '../../store/selectors';
+import { selectIsOwned, selectLimits } from '../../store/selectors';
 import { useSessionState } from './use-session';
 
 const isSavedStatus = (status: SaveState['status']) =>
@@ -56,15 +57,17 @@ export function SaveButton({ session }: { session: ExplanationSession }) {
 export function SaveNotice({ session }: { session: ExplanationSession }) {
   const { t, labels } = useLocalization();
   const save = useSaveState(session);
-  if (save.status === 'failed')
+  const isOwned = useAppSelector(selectIsOwned);
+  if (save.status === 'failed') {
     return <Notice title={labels.saveFailed} message={t('errors.write')} />;
+  }
   if (save.status !== 'limitReached') return null;
   return (
     <Notice
       title={labels.limitReached}
       message={t('common.usage', { used: save.phraseCount, limit: save.phraseLimit })}
     >
-      <UpgradeButton />
+      {!isOwned && <UpgradeButton />}
       <Button
         variant="card"
         label={labels.deleteOldPhrases}

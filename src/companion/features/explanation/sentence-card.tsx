@@ -1,4 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ExplanationSession } from '../../../core/explanation/session';
 import { Button } from '../../components/button';
@@ -13,6 +14,41 @@ import { useSessionState } from './use-session';
 
 /** In code units. A longer selection is set smaller, so that its translation stays in view. */
 const SHORT_SELECTION_LENGTH = 30;
+
+/** In code units. A longer selection, or one with more lines, starts collapsed for the same reason. */
+const LONG_SELECTION_LENGTH = 200;
+const COLLAPSED_LINE_COUNT = 4;
+
+function SelectionText({ text }: { text: string }) {
+  const { labels } = useLocalization();
+  const [isCollapsed, setIsCollapsed] = useState(
+    text.length > LONG_SELECTION_LENGTH || text.split('\n').length > COLLAPSED_LINE_COUNT,
+  );
+  return (
+    <Card style={styles.card}>
+      <View style={styles.sentence}>
+        <Text
+          selectable
+          language="th"
+          variant={text.length > SHORT_SELECTION_LENGTH ? 'thaiRow' : 'thaiChip'}
+          numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+          style={styles.thai}
+        >
+          {text}
+        </Text>
+        <SpeakButton text={text} isIconOnly />
+      </View>
+      {isCollapsed && (
+        <Button
+          variant="plain"
+          icon="chevronDown"
+          label={labels.showAll}
+          onPress={() => setIsCollapsed(false)}
+        />
+      )}
+    </Card>
+  );
+}
 
 /** The selection and its translation, with the notices of a load. */
 export function SentenceCard({ session }: { session: ExplanationSession }) {
@@ -34,17 +70,7 @@ export function SentenceCard({ session }: { session: ExplanationSession }) {
       {hasLoadFailed && <Notice message={labels.loadFailed}>{retryButton}</Notice>}
       {hasHistoryFailed && <Notice message={labels.historyFailed}>{retryButton}</Notice>}
       <RowGroup>
-        <Card style={styles.sentence}>
-          <Text
-            selectable
-            language="th"
-            variant={text.length > SHORT_SELECTION_LENGTH ? 'thaiRow' : 'thaiChip'}
-            style={styles.thai}
-          >
-            {text}
-          </Text>
-          <SpeakButton text={text} isIconOnly />
-        </Card>
+        <SelectionText text={text} />
         <Translation session={session} />
       </RowGroup>
     </>
@@ -53,6 +79,7 @@ export function SentenceCard({ session }: { session: ExplanationSession }) {
 
 const styles = StyleSheet.create({
   spinner: { paddingVertical: 64 },
-  sentence: { flexDirection: 'row', alignItems: 'flex-start', paddingVertical: 12 },
+  card: { gap: 0, paddingVertical: 12 },
+  sentence: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
   thai: { flex: 1, alignSelf: 'center' },
 });

@@ -2,7 +2,7 @@ import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Screen } from '../../components/screen';
 import { useLocalization } from '../../i18n/use-localization';
-import { closeScreen } from '../../navigation/app-stack';
+import { closeScreen } from '../../navigation/close-screen';
 
 export function InvalidLinkScreen({ status = 'invalid' }: { status?: 'invalid' | 'expired' }) {
   const { t } = useLocalization();

@@ -2,7 +2,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../components/button';
 import { Icon, IconTile } from '../../components/icon';
-import { useAnnouncement } from '../../components/notice';
+import { useAnnouncement } from '../../components/use-announcement';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
 import { getMaxDownloadMegabytes } from '../../model-size';

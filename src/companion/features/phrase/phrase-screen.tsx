@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
@@ -11,7 +11,7 @@ import { Screen, WrappingRow } from '../../components/screen';
 import { Text } from '../../components/text';
 import { useDateFormat } from '../../i18n/use-date-format';
 import { useLocalization } from '../../i18n/use-localization';
-import { closeScreen } from '../../navigation/app-stack';
+import { closeScreen } from '../../navigation/close-screen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { removePhrase } from '../../store/records-thunks';
 import { selectPhrases } from '../../store/selectors';
@@ -27,6 +27,7 @@ function PhraseDetail({ phrase }: { phrase: Phrase }) {
   const { formatDayAndTime } = useDateFormat();
   const { backend } = useAppContext();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const noteProps = useNote(phrase);
   const [sessionProps] = useState(() => ({
     sessionId: createUuid(),
@@ -40,7 +41,9 @@ function PhraseDetail({ phrase }: { phrase: Phrase }) {
 
   async function deletePhrase() {
     // Undo must restore the note as last typed.
-    if (await dispatch(removePhrase({ ...phrase, note: noteProps.note }))) closeScreen();
+    const isDeleted = await dispatch(removePhrase({ ...phrase, note: noteProps.note }));
+    // The user may have gone back during the write.
+    if (isDeleted && navigation.isFocused()) closeScreen();
   }
 
   const footer = (

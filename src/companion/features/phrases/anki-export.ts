@@ -2,6 +2,7 @@ import type { Phrase } from '../../../core/records/phrases';
 import { analyzeSelection } from '../../../engine/analyze';
 import type { Lexicon } from '../../../engine/dictionary/lexicon';
 import { convertToKatakana } from '../../../engine/readings/katakana';
+import { mapInBatches } from './map-in-batches';
 
 export const EXPORT_FILE_NAME = 'thai-reader-phrases.tsv';
 
@@ -11,7 +12,6 @@ const HEADER_LINES = [
   '#html:true',
   '#columns:Thai\tKatakana\tIPA\tTranslation\tNote',
 ];
-const PHRASES_PER_TASK = 10;
 
 /**
  * Escapes HTML, Anki's [sound:] and {{cloze}} markup, quotes and tabs, and a first character that
@@ -40,11 +40,6 @@ export async function createAnkiExport(
   lexicon: Lexicon,
   machineLabel: string,
 ): Promise<string> {
-  const lines = [...HEADER_LINES];
-  for (const [index, phrase] of phrases.entries()) {
-    lines.push(createLine(phrase, lexicon, machineLabel));
-    // Yields, so that the app stays responsive while it analyzes a long list.
-    if ((index + 1) % PHRASES_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
-  }
-  return `${lines.join('\n')}\n`;
+  const lines = await mapInBatches(phrases, (phrase) => createLine(phrase, lexicon, machineLabel));
+  return `${[...HEADER_LINES, ...lines].join('\n')}\n`;
 }

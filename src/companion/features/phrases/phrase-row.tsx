@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Phrase } from '../../../core/records/phrases';
 import { DeletableRow } from '../../components/deletable-row';
 import { Icon } from '../../components/icon';
+import type { ListPosition } from '../../components/section';
 import { Text } from '../../components/text';
 import { useDateFormat } from '../../i18n/use-date-format';
 import { useLocalization } from '../../i18n/use-localization';
@@ -12,11 +13,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { removePhrase } from '../../store/records-thunks';
 import { useIsLargeText } from '../../theme';
 
-interface PhraseRowProps {
-  phrase: Phrase;
-  isFirst: boolean;
-  isLast: boolean;
-}
+type PhraseRowProps = ListPosition & { phrase: Phrase };
 
 export const PhraseRow = memo(function PhraseRow({ phrase, ...position }: PhraseRowProps) {
   const { t } = useLocalization();
@@ -41,7 +38,11 @@ export const PhraseRow = memo(function PhraseRow({ phrase, ...position }: Phrase
         >
           {translation}
         </Text>
-        {phrase.note !== '' && <Icon name="note" size={14} />}
+        {phrase.note !== '' && (
+          <View accessible role="img" aria-label={t('phrase.note')}>
+            <Icon name="note" size={14} />
+          </View>
+        )}
         <Text variant="footnote" color="secondaryText">
           {day}
         </Text>

@@ -1,7 +1,7 @@
-import { createSearchIndex, searchPhrases } from './phrase-search';
+import { indexPhrases, searchPhrases } from './phrase-search';
 
 const isMatch = (phrase, query) =>
-  searchPhrases(createSearchIndex([{ thai: '', translation: '', ...phrase }]), query).length === 1;
+  searchPhrases([{ thai: '', translation: '', ...phrase }], query).length === 1;
 
 test.each([
   ['Thai text', { thai: 'ฝนตกหนัก' }, 'ตก'],
@@ -16,6 +16,15 @@ test.each([
   ['a line break', { thai: 'กิน\nข้าว' }, 'กิน ข้าว'],
 ])('a search matches %s', (_name, phrase, query) => {
   expect(isMatch(phrase, query)).toBe(true);
+});
+
+test('a search does not fold an indexed phrase again', async () => {
+  const readThai = jest.fn(() => 'แมว');
+  const phrases = [Object.defineProperty({ translation: '' }, 'thai', { get: readThai })];
+  await indexPhrases(phrases);
+  readThai.mockClear();
+  expect(searchPhrases(phrases, 'แมว')).toHaveLength(1);
+  expect(readThai).not.toHaveBeenCalled();
 });
 
 test('a query is not a regular expression', () => {

@@ -1,8 +1,10 @@
 import type { Phrase } from '../../../core/records/phrases';
+import { mapInBatches } from './map-in-batches';
 
 type SearchablePhrase = Pick<Phrase, 'thai' | 'translation'>;
 
-export type SearchIndex<Item> = { phrase: Item; text: string }[];
+/** The store keeps the object of an unchanged phrase, so each phrase is folded once. */
+const searchIndex = new WeakMap<SearchablePhrase, string>();
 
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F\uFEFF]/g;
 
@@ -24,18 +26,28 @@ function foldText(text: string): string {
   );
 }
 
-/** Build it once for each list. A folded query has no line break, so it cannot span both fields. */
-export function createSearchIndex<Item extends SearchablePhrase>(
-  phrases: Item[],
-): SearchIndex<Item> {
-  return phrases.map((phrase) => ({
-    phrase,
-    text: `${foldText(phrase.thai)}\n${foldText(phrase.translation)}`,
-  }));
+/** A folded query has no line break, so it cannot span both fields. */
+function getSearchText(phrase: SearchablePhrase): string {
+  const text =
+    searchIndex.get(phrase) ?? `${foldText(phrase.thai)}\n${foldText(phrase.translation)}`;
+  searchIndex.set(phrase, text);
+  return text;
+}
+
+/** Folds `phrases` in the background, so that a keystroke only compares strings. */
+export async function indexPhrases(phrases: SearchablePhrase[]): Promise<void> {
+  await mapInBatches(
+    phrases.filter((phrase) => !searchIndex.has(phrase)),
+    getSearchText,
+  );
 }
 
 /** Returns the phrases whose Thai text or translation contains `query`, in list order. */
-export function searchPhrases<Item>(index: SearchIndex<Item>, query: string): Item[] {
+export function searchPhrases<Item extends SearchablePhrase>(
+  phrases: Item[],
+  query: string,
+): Item[] {
   const foldedQuery = foldText(query).trim();
-  return index.filter(({ text }) => text.includes(foldedQuery)).map(({ phrase }) => phrase);
+  if (foldedQuery === '') return phrases;
+  return phrases.filter((phrase) => getSearchText(phrase).includes(foldedQuery));
 }

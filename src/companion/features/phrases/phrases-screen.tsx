@@ -1,22 +1,32 @@
-import { type NativeStackNavigationOptions, Stack } from 'expo-router';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
+import { findCodePointsEnd } from '../../../engine/text/selection';
 import { EmptyState } from '../../components/empty-state';
 import { Notice } from '../../components/notice';
-import { RecordList, TrySentenceButton, UpgradeButton } from '../../components/record-list';
+import { TrySentenceButton, UpgradeButton } from '../../components/navigation-buttons';
+import { RecordList } from '../../components/record-list';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOwned, selectLimits, selectPhrases } from '../../store/selectors';
-import { ExportButton } from './export-button';
 import { PhraseRow } from './phrase-row';
-import { createSearchIndex, searchPhrases } from './phrase-search';
+import { indexPhrases, searchPhrases } from './phrase-search';
+import { PhrasesHeader } from './phrases-header';
 import { UndoBar } from './undo-bar';
+
+/** In code points. */
+const MAX_QUOTED_LENGTH = 40;
+
+function shortenQuery(query: string): string {
+  const end = findCodePointsEnd(query, MAX_QUOTED_LENGTH);
+  return end < query.length ? `${query.slice(0, end)}…` : query;
+}
 
 function LimitNotice({ used, limit }: { used: number; limit: number }) {
   const { t, labels } = useLocalization();
   const isOwned = useAppSelector(selectIsOwned);
   if (used < limit) return null;
-  if (isOwned) return <Notice title={labels.limitReached} />;
+  if (isOwned) return <Notice title={labels.limitReached} message={t('phrases.fullUpgraded')} />;
   const isOverLimit = used > limit;
   return (
     <Notice
@@ -37,30 +47,15 @@ export function PhrasesScreen() {
 
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery).trim();
-  const searchIndex = useMemo(() => createSearchIndex(phrases), [phrases]);
-  const results = useMemo(() => searchPhrases(searchIndex, query), [searchIndex, query]);
-
-  const options = useMemo<NativeStackNavigationOptions>(
-    () => ({
-      headerRight: hasPhrases ? () => <ExportButton /> : undefined,
-      headerSearchBarOptions: {
-        placeholder: t('phrases.search'),
-        placement: 'stacked',
-        hideWhenScrolling: false,
-        obscureBackground: false,
-        autoCapitalize: 'none',
-        onChangeText: ({ nativeEvent }) => setTypedQuery(nativeEvent.text),
-        onCancelButtonPress: () => setTypedQuery(''),
-      },
-    }),
-    [hasPhrases, t],
-  );
+  const results = useMemo(() => searchPhrases(phrases, query), [phrases, query]);
+  // Native tabs mount at launch, which must not wait for the index.
+  useFocusEffect(useCallback(() => void indexPhrases(phrases), [phrases]));
 
   const emptyState = hasPhrases ? (
     <EmptyState
       icon="search"
       title={t('phrases.noResultsTitle')}
-      message={t('phrases.noResults', { query })}
+      message={t('phrases.noResults', { query: shortenQuery(query) })}
     />
   ) : (
     <EmptyState icon="bookmark" title={t('phrases.emptyTitle')} message={t('phrases.empty')}>
@@ -69,7 +64,7 @@ export function PhrasesScreen() {
   );
   return (
     <>
-      <Stack.Screen options={options} />
+      <PhrasesHeader hasPhrases={hasPhrases} onChangeQuery={setTypedQuery} />
       <RecordList
         items={results}
         keyExtractor={({ id }) => id}
@@ -79,7 +74,7 @@ export function PhrasesScreen() {
         title={query ? t('phrases.resultCount', { count: results.length }) : t('phrases.header')}
         usage={usage}
         header={!query && <LimitNotice {...usage} />}
-        footer={results.some(({ translation }) => translation) && machineLabel}
+        caption={results.some(({ translation }) => translation) && machineLabel}
         emptyState={emptyState}
       />
       {deletedPhrase && <UndoBar phrase={deletedPhrase} />}

@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Phrase } from '../../../core/records/phrases';
 import { Button } from '../../components/button';
-import { useAnnouncement } from '../../components/notice';
+import { useAnnouncement } from '../../components/use-announcement';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppDispatch } from '../../store/hooks';
@@ -29,7 +29,12 @@ export function UndoBar({ phrase }: { phrase: Phrase }) {
   }, [dispatch, phrase]);
 
   return (
-    <View testID="undo-bar" style={[styles.container, { bottom: bottom + 12 }]}>
+    // A phrase can be deleted during a search, while the keyboard covers the tab bar.
+    <KeyboardStickyView
+      testID="undo-bar"
+      offset={{ opened: bottom }}
+      style={[styles.container, { bottom: bottom + 12 }]}
+    >
       <Animated.View entering={FadeInDown} style={styles.bar}>
         <Text variant="callout" color="background" style={styles.message}>
           {t('phrases.deleted')}
@@ -40,7 +45,7 @@ export function UndoBar({ phrase }: { phrase: Phrase }) {
           onPress={() => dispatch(undoPhraseRemoval(phrase))}
         />
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

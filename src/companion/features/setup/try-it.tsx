@@ -1,10 +1,16 @@
 import { getStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, Pressable, TextInput, View } from 'react-native';
 
-import { createSelection, hasThaiText } from '../../../engine/text/selection';
+import {
+  createSelection,
+  findCodePointsEnd,
+  hasThaiText,
+  MAX_SELECTION_LENGTH,
+} from '../../../engine/text/selection';
 import { Button } from '../../components/button';
-import { useAnnouncement } from '../../components/notice';
+import { useAnnouncement } from '../../components/use-announcement';
 import { WrappingRow } from '../../components/screen';
 import { Card, Section } from '../../components/section';
 import { Text } from '../../components/text';
@@ -20,29 +26,50 @@ import {
 import { useOpenExplanation } from '../explanation/use-open-explanation';
 
 const SAMPLES = [
-  { name: 'news', text: 'รัฐบาลกำลังพิจารณาลดค่าโดยสารรถไฟฟ้า' },
+  { name: 'news', text: 'ปีนี้ชาวสวนส่งออกทุเรียนได้มากกว่าปีที่แล้ว' },
   { name: 'chat', text: 'พรุ่งนี้ว่างไหม ไปกินข้าวด้วยกันนะ' },
   { name: 'recipe', text: 'ใส่น้ำปลาสองช้อนโต๊ะ แล้วคนให้เข้ากัน' },
-  { name: 'travel', text: 'ขอโทษนะคะ ห้องน้ำอยู่ที่ไหน' },
+  { name: 'travel', text: 'เรือเที่ยวสุดท้ายออกกี่โมงครับ' },
 ] as const;
+
+/**
+ * In code points. Laying out a pasted document would freeze the field. The limit is above that of
+ * a selection, so the explanation still says that it was shortened.
+ */
+const MAX_TEXT_LENGTH = 2 * MAX_SELECTION_LENGTH;
+
+/** Returns the ref of the field, which takes the focus when "Try a sentence" opens this tab. */
+function useRequestedFocus() {
+  const inputRef = useRef<TextInput>(null);
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
+  useFocusEffect(
+    useCallback(() => {
+      if (focus !== 'tryIt') return;
+      inputRef.current?.focus();
+      router.setParams({ focus: undefined });
+    }, [focus]),
+  );
+  return inputRef;
+}
 
 export function TryIt() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useLocalization();
   const openExplanation = useOpenExplanation();
+  const inputRef = useRequestedFocus();
   const [text, setText] = useState('');
   const [error, setError] = useState<'noThai' | 'nothingToPaste' | null>(null);
   const errorText = error !== null && t(`tryIt.${error}`);
   useAnnouncement(errorText);
 
   function changeText(newText: string) {
-    setText(newText);
+    setText(newText.slice(0, findCodePointsEnd(newText, MAX_TEXT_LENGTH)));
     setError(null);
   }
 
   async function pasteText() {
-    const pastedText = await getStringAsync().catch(() => '');
+    const pastedText = (await getStringAsync().catch(() => '')).trim();
     if (pastedText) changeText(pastedText);
     else setError('nothingToPaste');
   }
@@ -59,7 +86,10 @@ export function TryIt() {
       <Card>
         <TextInput
           aria-label={t('tryIt.title')}
+          ref={inputRef}
           multiline
+          // In code units, of which a code point has at most two.
+          maxLength={2 * MAX_TEXT_LENGTH}
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="go"

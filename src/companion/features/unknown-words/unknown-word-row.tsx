@@ -4,6 +4,7 @@ import type { UnknownWord } from '../../../core/records/unknown-words';
 import { createSelection } from '../../../engine/text/selection';
 import { DeletableRow } from '../../components/deletable-row';
 import { Chevron } from '../../components/row';
+import type { ListPosition } from '../../components/section';
 import { Tag } from '../../components/tag';
 import { Text } from '../../components/text';
 import { useDateFormat } from '../../i18n/use-date-format';
@@ -13,7 +14,7 @@ import { removeUnknownWords } from '../../store/records-thunks';
 import { useIsLargeText } from '../../theme';
 import { useOpenExplanation } from '../explanation/use-open-explanation';
 
-type UnknownWordRowProps = UnknownWord & { isFirst: boolean; isLast: boolean };
+type UnknownWordRowProps = UnknownWord & ListPosition;
 
 export const UnknownWordRow = memo(function UnknownWordRow({
   word,

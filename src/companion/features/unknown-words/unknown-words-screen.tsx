@@ -2,12 +2,13 @@ import { Stack } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { compareByLastSeen, type UnknownWord } from '../../../core/records/unknown-words';
-import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { Notice } from '../../components/notice';
-import { RecordList, TrySentenceButton, UpgradeButton } from '../../components/record-list';
+import { TrySentenceButton, UpgradeButton } from '../../components/navigation-buttons';
+import { RecordList } from '../../components/record-list';
 import { SegmentedControl } from '../../components/segmented-control';
 import { useLocalization } from '../../i18n/use-localization';
+import { createBarButton } from '../../navigation/bar-button';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { clearUnknownWords } from '../../store/records-thunks';
 import { selectLimits } from '../../store/selectors';
@@ -29,12 +30,8 @@ export function UnknownWordsScreen() {
   const hasWords = words.length > 0;
   const isOverLimit = words.length > limit;
 
-  const renderClearButton = () => (
-    <Button
-      variant="plain"
-      label={t('unknownWords.clearAll')}
-      onPress={() => dispatch(clearUnknownWords())}
-    />
+  const clearButton = createBarButton(t('unknownWords.clearAll'), () =>
+    dispatch(clearUnknownWords()),
   );
   const header = hasWords && (
     <>
@@ -55,7 +52,9 @@ export function UnknownWordsScreen() {
   );
   return (
     <>
-      <Stack.Screen options={{ headerRight: hasWords ? renderClearButton : undefined }} />
+      <Stack.Screen
+        options={{ unstable_headerRightItems: () => (hasWords ? [clearButton] : []) }}
+      />
       <RecordList
         items={sortedWords}
         keyExtractor={({ word }) => word}

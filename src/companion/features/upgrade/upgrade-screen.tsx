@@ -1,23 +1,26 @@
 import { notificationAsync } from 'expo-haptics';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LANGUAGE_NAMES } from '../../../core/i18n/i18n';
 import { FREE_LIMITS, PLUS_LIMITS } from '../../../core/records/entitlement';
 import { Button } from '../../components/button';
 import { AppIcon, Icon } from '../../components/icon';
-import { useAnnouncement } from '../../components/notice';
+import { useAnnouncement } from '../../components/use-announcement';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
 import { type Topic, TopicList } from '../../components/topic-list';
 import { useLocalization } from '../../i18n/use-localization';
-import { closeScreen } from '../../navigation/app-stack';
+import { closeScreen } from '../../navigation/close-screen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { clearFinishedPurchase } from '../../store/purchase-slice';
 import { selectIsOwned } from '../../store/selectors';
 import { useTheme } from '../../theme';
 import { PurchaseControls } from './purchase-controls';
+
+/** Below this window height, a smaller icon leaves room for the benefits. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 function useBenefits(): Topic[] {
   const { t } = useLocalization();
@@ -47,6 +50,7 @@ export function UpgradeScreen() {
   const isOwned = useAppSelector(selectIsOwned);
   const [wasOwned] = useState(isOwned);
   const isNewlyOwned = isOwned && !wasOwned;
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
   useAnnouncement(isNewlyOwned && t('upgrade.unlocked'));
   useEffect(() => {
@@ -68,14 +72,19 @@ export function UpgradeScreen() {
       <Screen footer={footer}>
         <View style={styles.heading}>
           <View style={styles.icon}>
-            <AppIcon size={88} />
+            <AppIcon size={isShort ? 56 : 88} />
             {isOwned && (
               <View style={[styles.badge, { backgroundColor: colors.success }]}>
                 <Icon name="check" color="textOnAccent" />
               </View>
             )}
           </View>
-          <Text role="heading" variant="largeTitle" isCentered maxFontSizeMultiplier={1.8}>
+          <Text
+            role="heading"
+            variant={isShort ? 'title' : 'largeTitle'}
+            isCentered
+            maxFontSizeMultiplier={1.8}
+          >
             {isOwned ? t('upgrade.unlocked') : t('upgrade.title')}
           </Text>
           <Text color="secondaryText" isCentered>

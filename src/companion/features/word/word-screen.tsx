@@ -10,6 +10,7 @@ import { Screen } from '../../components/screen';
 import { RowGroup, Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
+import { createBarButton } from '../../navigation/bar-button';
 import { SpeakButton } from '../explanation/speak-button';
 import { useRouteSession, useSessionState } from '../explanation/use-session';
 import { InvalidLinkScreen } from '../link/invalid-link-screen';
@@ -85,18 +86,11 @@ function WordSheet({ session, tokenIndex }: { session: ExplanationSession; token
 
   useEffect(() => () => session.getState().details.forEach(() => session.closeWord()), [session]);
 
-  const renderBackButton = () => (
-    <Button
-      variant="plain"
-      icon="back"
-      isIconOnly
-      label={labels.back}
-      onPress={() => session.closeWord()}
-    />
-  );
+  const leftItems =
+    details.length > 1 ? [createBarButton(labels.back, () => session.closeWord(), 'back')] : [];
   return (
     <>
-      <Stack.Screen options={{ headerLeft: details.length > 1 ? renderBackButton : undefined }} />
+      <Stack.Screen options={{ unstable_headerLeftItems: () => leftItems }} />
       {/* The key scrolls each newly opened word to its top. */}
       <Screen key={details.length}>
         {hasLoadFailed && (

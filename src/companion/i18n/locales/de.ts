@@ -74,7 +74,7 @@ export const de: typeof en = {
     none: 'Nicht geladen · bis zu {{size, number}} MB',
     starting: 'Wird geladen …',
     downloading:
-      'Wird geladen … {{fraction, number(style: percent)}} · {{completed}} von {{required}}',
+      'Wird geladen … {{fraction, number(style: percent)}} · {{completed}} von {{required}}',
     ready: 'Bereit · funktioniert offline',
     failed: 'Laden fehlgeschlagen. Prüfe deine Verbindung.',
     download: 'Übersetzungsmodell laden',
@@ -103,6 +103,7 @@ export const de: typeof en = {
     undo: 'Widerrufen',
     export: 'Für Anki exportieren',
     full: 'Lösche einen Satz oder hol dir das Upgrade, um mehr zu sichern.',
+    fullUpgraded: 'Lösche einen Satz, um einen neuen zu sichern.',
     overLimit:
       'Alle deine Sätze bleiben erhalten. Neue kannst du mit dem Upgrade sichern, oder sobald es weniger als {{limit, number}} sind.',
   },
@@ -202,8 +203,10 @@ export const de: typeof en = {
     dictionary: 'Wörterbuch',
     coreWords: 'Wörter',
     newsWords: 'Wörter aus Nachrichten',
-    dictionaryFooter:
-      'Die Einträge wurden mit einem KI-Sprachmodell geschrieben und können Fehler enthalten. Die Worthäufigkeiten stützen sich auf Korpuszählungen von PyThaiNLP (CC0).',
+    sevenLanguageWords: 'In allen sieben Sprachen',
+    authorship:
+      'Die Einträge und Grammatikhinweise hat ein KI-Modell geschrieben. Sie wurden nicht von Muttersprachlern geprüft und können Fehler enthalten.',
+    dictionaryFooter: 'Die Worthäufigkeiten stützen sich auf Korpuszählungen von PyThaiNLP (CC0).',
     translation: 'Maschinelle Übersetzung',
     licenses: 'Lizenzen',
   },

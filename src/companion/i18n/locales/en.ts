@@ -100,6 +100,7 @@ export const en = {
     undo: 'Undo',
     export: 'Export for Anki',
     full: 'Delete a phrase or upgrade to save more.',
+    fullUpgraded: 'Delete a phrase to save a new one.',
     overLimit:
       'Your phrases are all kept. To save a new one, upgrade or delete phrases until fewer than {{limit, number}} remain.',
   },
@@ -194,8 +195,10 @@ export const en = {
     dictionary: 'Dictionary',
     coreWords: 'Words',
     newsWords: 'Supplementary news words',
-    dictionaryFooter:
-      'The entries were written with an AI language model and can contain mistakes. Word frequencies draw on PyThaiNLP’s corpus counts (CC0).',
+    sevenLanguageWords: 'In all seven languages',
+    authorship:
+      'An AI model wrote the entries and the grammar notes. No native speaker has reviewed them, so expect some mistakes.',
+    dictionaryFooter: 'Word frequencies draw on PyThaiNLP’s corpus counts (CC0).',
     translation: 'Machine translation',
     licenses: 'Licenses',
   },

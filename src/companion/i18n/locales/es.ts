@@ -73,7 +73,7 @@ export const es: typeof en = {
     none: 'Sin descargar · hasta {{size, number}} MB',
     starting: 'Descargando…',
     downloading:
-      'Descargando… {{fraction, number(style: percent)}} · {{completed}} de {{required}}',
+      'Descargando… {{fraction, number(style: percent)}} · {{completed}} de {{required}}',
     ready: 'Listo · funciona sin conexión',
     failed: 'Error al descargar. Comprueba tu conexión.',
     download: 'Descargar el modelo',
@@ -102,6 +102,7 @@ export const es: typeof en = {
     undo: 'Deshacer',
     export: 'Exportar para Anki',
     full: 'Elimina una frase o compra la mejora para guardar más.',
+    fullUpgraded: 'Elimina una frase para guardar otra.',
     overLimit:
       'Todas tus frases se conservan. Para guardar otra, compra la mejora o elimina frases hasta tener menos de {{limit, number}}.',
   },
@@ -197,8 +198,10 @@ export const es: typeof en = {
     dictionary: 'Diccionario',
     coreWords: 'Palabras',
     newsWords: 'Palabras de noticias',
-    dictionaryFooter:
-      'Las entradas se redactaron con un modelo de lenguaje de IA y pueden contener errores. Las frecuencias se basan en los recuentos de corpus de PyThaiNLP (CC0).',
+    sevenLanguageWords: 'En los siete idiomas',
+    authorship:
+      'Un modelo de IA redactó las entradas y las notas de gramática. Ningún hablante nativo las ha revisado, así que pueden contener errores.',
+    dictionaryFooter: 'Las frecuencias se basan en los recuentos de corpus de PyThaiNLP (CC0).',
     translation: 'Traducción automática',
     licenses: 'Licencias',
   },

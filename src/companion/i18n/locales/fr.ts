@@ -73,7 +73,7 @@ export const fr: typeof en = {
     none: 'Non téléchargé · jusqu’à {{size, number}} Mo',
     starting: 'Téléchargement…',
     downloading:
-      'Téléchargement… {{fraction, number(style: percent)}} · {{completed}} sur {{required}}',
+      'Téléchargement… {{fraction, number(style: percent)}} · {{completed}} sur {{required}}',
     ready: 'Prêt · fonctionne hors ligne',
     failed: 'Échec du téléchargement. Vérifiez votre connexion.',
     download: 'Télécharger le modèle',
@@ -102,6 +102,7 @@ export const fr: typeof en = {
     undo: 'Annuler',
     export: 'Exporter pour Anki',
     full: 'Supprimez une phrase ou passez à Plus pour en enregistrer plus.',
+    fullUpgraded: 'Supprimez une phrase pour en enregistrer une autre.',
     overLimit:
       'Toutes vos phrases sont conservées. Pour en ajouter, passez à Plus ou gardez-en moins de {{limit, number}}.',
   },
@@ -197,8 +198,10 @@ export const fr: typeof en = {
     dictionary: 'Dictionnaire',
     coreWords: 'Mots',
     newsWords: 'Mots d’actualité',
-    dictionaryFooter:
-      'Les entrées ont été rédigées avec un modèle de langage et peuvent contenir des erreurs. Les fréquences s’appuient sur les décomptes de corpus de PyThaiNLP (CC0).',
+    sevenLanguageWords: 'Dans les sept langues',
+    authorship:
+      'Les entrées et les notes de grammaire ont été rédigées par un modèle d’IA. Aucun locuteur natif ne les a relues : elles peuvent contenir des erreurs.',
+    dictionaryFooter: 'Les fréquences s’appuient sur les décomptes de corpus de PyThaiNLP (CC0).',
     translation: 'Traduction automatique',
     licenses: 'Licences',
   },

@@ -102,6 +102,7 @@ export const ja: typeof en = {
     undo: '取り消す',
     export: 'Anki用に書き出す',
     full: 'さらに保存するには、フレーズを削除するかアップグレードしてください。',
+    fullUpgraded: '新しく保存するには、フレーズを削除してください。',
     overLimit:
       'フレーズはすべて残っています。新しく保存するには、アップグレードするか、{{limit, number}}件未満になるまで削除してください。',
   },
@@ -195,8 +196,10 @@ export const ja: typeof en = {
     dictionary: '辞書',
     coreWords: '収録語数',
     newsWords: 'ニュースからの補足語',
-    dictionaryFooter:
-      '項目はAI言語モデルで作成されており、誤りを含む場合があります。単語の頻度はPyThaiNLPのコーパス集計（CC0）を参考にしています。',
+    sevenLanguageWords: '7言語すべてに対応',
+    authorship:
+      '辞書の項目と文法の解説はAIモデルが書いたものです。ネイティブスピーカーによる確認は行っていないため、誤りを含むことがあります。',
+    dictionaryFooter: '単語の頻度はPyThaiNLPのコーパス集計（CC0）を参考にしています。',
     translation: '機械翻訳',
     licenses: 'ライセンス',
   },

@@ -102,6 +102,7 @@ export const ko: typeof en = {
     undo: '실행 취소',
     export: 'Anki용으로 내보내기',
     full: '더 저장하려면 문구를 삭제하거나 업그레이드하세요.',
+    fullUpgraded: '새로 저장하려면 문구를 삭제하세요.',
     overLimit:
       '문구는 모두 유지됩니다. 새로 저장하려면 업그레이드하거나 {{limit, number}}개 미만이 되도록 삭제하세요.',
   },
@@ -193,8 +194,10 @@ export const ko: typeof en = {
     dictionary: '사전',
     coreWords: '수록 단어',
     newsWords: '뉴스 보충 단어',
-    dictionaryFooter:
-      '항목은 AI 언어 모델로 작성되어 오류가 있을 수 있습니다. 단어 빈도는 PyThaiNLP의 말뭉치 통계(CC0)를 참고했습니다.',
+    sevenLanguageWords: '7개 언어 모두 지원',
+    authorship:
+      '사전 항목과 문법 설명은 AI 모델이 작성했습니다. 원어민의 검수를 거치지 않아 오류가 있을 수 있습니다.',
+    dictionaryFooter: '단어 빈도는 PyThaiNLP의 말뭉치 통계(CC0)를 참고했습니다.',
     translation: '기계 번역',
     licenses: '라이선스',
   },

@@ -100,6 +100,7 @@ export const zh: typeof en = {
     undo: '撤销',
     export: '导出到 Anki',
     full: '删除短语或升级后可继续保存。',
+    fullUpgraded: '删除一条短语后即可保存新的短语。',
     overLimit: '你的短语均已保留。要保存新短语，请升级，或删除到少于 {{limit, number}} 条。',
   },
   phrase: {
@@ -189,8 +190,9 @@ export const zh: typeof en = {
     dictionary: '词典',
     coreWords: '词条',
     newsWords: '新闻补充词',
-    dictionaryFooter:
-      '词条由 AI 语言模型编写，可能存在错误。词频参考了 PyThaiNLP 的语料统计（CC0）。',
+    sevenLanguageWords: '七种语言齐全',
+    authorship: '词条和语法说明由 AI 模型编写，未经母语者审校，可能存在错误。',
+    dictionaryFooter: '词频参考了 PyThaiNLP 的语料统计（CC0）。',
     translation: '机器翻译',
     licenses: '许可',
   },

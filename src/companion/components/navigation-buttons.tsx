@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { useLocalization } from '../i18n/use-localization';
+import { Button } from './button';
+
+export function TrySentenceButton() {
+  const { t } = useLocalization();
+  return (
+    <Button
+      variant="tinted"
+      label={t('common.trySentence')}
+      onPress={() => router.navigate({ pathname: '/setup', params: { focus: 'tryIt' } })}
+    />
+  );
+}
+
+export function UpgradeButton() {
+  const { labels } = useLocalization();
+  return <Button label={labels.upgrade} onPress={() => router.navigate('/upgrade')} />;
+}
