@@ -1,4 +1,5 @@
 import type { Entry, PartOfSpeech, Register, Sense } from '../../src/engine/dictionary/entry';
+import { packHeadwords } from '../../src/engine/dictionary/headword-index';
 import {
   type DictionaryStatistics,
   encodeEntryLine,
@@ -8,6 +9,7 @@ import {
   ZERO_FREQUENCY_CODE,
 } from '../../src/engine/dictionary/packed-format';
 import { trainSpellingModel } from '../../src/engine/dictionary/spelling-model';
+import { createTextTable, type TextTable } from '../../src/engine/dictionary/text-table';
 import { type Language, LANGUAGES } from '../../src/engine/language';
 import {
   groupByHeadword,
@@ -19,8 +21,6 @@ import {
 
 const LOANWORD_WEIGHT = 8;
 const MAX_RARE_FREQUENCY = 7;
-
-const joinLines = (lines: string[]) => lines.map((line) => `${line}\n`).join('');
 
 function createSense(row: SourceRow): Sense {
   return {
@@ -55,12 +55,12 @@ export function sortEntries(rows: SourceRow[]): SourceEntry[] {
 export function packLexicon(entries: SourceEntry[], rules: PackedRules): PackedLexicon {
   return {
     rules,
-    headwords: joinLines(entries.map(([{ thai }]) => thai)),
+    headwords: packHeadwords(entries.map(([{ thai }]) => thai)),
     frequencies: entries
       .map(([{ frequency }]) => String.fromCharCode(ZERO_FREQUENCY_CODE + Number(frequency)))
       .join(''),
     letterCosts: trainSpellingModel(listTrainingWords(entries)),
-    entries: joinLines(
+    entries: createTextTable(
       entries.map((rows) =>
         encodeEntryLine({
           source: rows[0].source,
@@ -72,8 +72,10 @@ export function packLexicon(entries: SourceEntry[], rules: PackedRules): PackedL
   };
 }
 
-export function packGlosses(entries: SourceEntry[], language: Language): string {
-  return joinLines(entries.map((rows) => rows.map((row) => row[language]).join(SENSE_SEPARATOR)));
+export function packGlosses(entries: SourceEntry[], language: Language): TextTable {
+  return createTextTable(
+    entries.map((rows) => rows.map((row) => row[language]).join(SENSE_SEPARATOR)),
+  );
 }
 
 export function countEntries(entries: SourceEntry[]): DictionaryStatistics {

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
+import { readText } from '../../src/engine/dictionary/text-table';
 import type { SourceEntry } from '../dictionary/source-rows';
 import { packGrammarTexts } from './pack-grammar-texts';
 import { packRules } from './pack-rules';
@@ -48,10 +49,11 @@ function packRows(rows: Rows) {
 }
 
 test('files a sense rule under each of its headwords', () => {
-  expect(packRows({ senseRows: ['ถูก โดน\tpassive\t_ verb'] }).senseRules).toEqual({
-    ถูก: [['passive', '_ verb']],
-    โดน: [['passive', '_ verb']],
-  });
+  const { senseRules } = packRows({ senseRows: ['ถูก โดน\tpassive\t_ verb'] });
+  expect([0, 1].map((entryId) => JSON.parse(readText(senseRules, entryId)))).toEqual([
+    [['passive', '_ verb']],
+    [['passive', '_ verb']],
+  ]);
 });
 
 test('files a grammar rule under each word of its anchor, except the excluded ones', () => {

@@ -1,14 +1,18 @@
 import path from 'node:path';
 
 import { PARTS_OF_SPEECH } from '../../src/engine/dictionary/entry';
-import type { PackedRules } from '../../src/engine/dictionary/packed-format';
+import type { PackedRules, PackedSenseRule } from '../../src/engine/dictionary/packed-format';
+import { createTextTable } from '../../src/engine/dictionary/text-table';
 import { compilePattern, getAnchorAtoms } from '../../src/engine/rules/pattern-syntax';
-import { ANY_HEADWORD } from '../../src/engine/rules/rule-set';
 import { TermTestCompiler } from '../../src/engine/rules/term-tests';
 import type { SourceEntry } from '../dictionary/source-rows';
 import { readTsvDirectory, readTsvFile } from '../tsv';
 
+/** By headword, in the order of the entry ids. */
 type Entries = Map<string, SourceEntry>;
+
+/** Stands for every headword in a sense rule. */
+const ANY_HEADWORD = '*';
 
 export function readGrammarRules(dataDirectory: string) {
   return readTsvFile(path.join(dataDirectory, 'grammar/rules.tsv'), ['id', 'pattern']);
@@ -73,7 +77,8 @@ export function packRules(dataDirectory: string, entries: Entries): PackedRules 
   const classRows = readWordClassRows(dataDirectory);
   const wordClasses = packWordClasses(classRows);
   const compiler = new TermTestCompiler(wordClasses);
-  const rules: PackedRules = { wordClasses, senseRules: {}, grammarRules: {} };
+  const senseRules: Record<string, PackedSenseRule[]> = {};
+  const grammarRules: PackedRules['grammarRules'] = {};
   const errors: string[] = [];
 
   function forEachRow<Row extends { location: string }>(rows: Row[], packRow: (row: Row) => void) {
@@ -94,7 +99,7 @@ export function packRules(dataDirectory: string, entries: Entries): PackedRules 
     checkPattern(pattern, compiler, entries);
     for (const headword of thai.split(' ')) {
       checkSense(headword, sense, entries);
-      (rules.senseRules[headword] ??= []).push([sense, pattern]);
+      (senseRules[headword] ??= []).push([sense, pattern]);
     }
   });
   const grammarRows = readGrammarRules(dataDirectory);
@@ -102,10 +107,16 @@ export function packRules(dataDirectory: string, entries: Entries): PackedRules 
     checkPattern(pattern, compiler, entries);
     const rank = grammarRows.findIndex((row) => row.id === id);
     for (const anchorKey of new Set(getAnchorAtoms(pattern, compiler).map(getAnchorKey))) {
-      (rules.grammarRules[anchorKey] ??= []).push([id, rank, pattern]);
+      (grammarRules[anchorKey] ??= []).push([id, rank, pattern]);
     }
   });
 
   if (errors.length > 0) throw new Error(errors.join('\n'));
-  return rules;
+  const encodeRules = (thai: string) => (senseRules[thai] ? JSON.stringify(senseRules[thai]) : '');
+  return {
+    wordClasses,
+    senseRules: createTextTable([...entries.keys()].map(encodeRules)),
+    generalSenseRules: senseRules[ANY_HEADWORD] ?? [],
+    grammarRules,
+  };
 }

@@ -16,6 +16,8 @@ describe('segmentation', () => {
     ['a shorter word when the longest leaves a fragment', 'มากรุงเทพฯ', 'มา·กรุงเทพฯ'],
     ['an unknown word as one token', 'ฉันชอบเกล็อฟซ์มาก', 'ฉัน·ชอบ·เกล็อฟซ์·มาก'],
     ['a run of short everyday words', 'โรยงาบนขนม', 'โรย·งา·บน·ขนม'],
+    ['a compound as one word where it is one', 'เขียนที่อยู่', 'เขียน·ที่อยู่'],
+    ['the same letters as two words in a clause', 'ขอโทษที่มาสาย', 'ขอโทษ·ที่·มา·สาย'],
     ['mistyped text like clean text', 'เเมว\u200Bท\u0E48\u0E35รัก', 'แมว·ที่รัก'],
     ['a stretched letter as its word', 'อร่อยมากกกกก', 'อร่อย·มาก'],
     ['a stretched letter before a word that starts with it', 'ชอบมากกกกินอีก', 'ชอบ·มาก·กิน·อีก'],

@@ -3,7 +3,8 @@ import { assignReadings } from './readings/assign-readings';
 import { convertBuddhistYears } from './rules/buddhist-years';
 import { findGrammarPoints, type GrammarPoint } from './rules/find-grammar-points';
 import { selectSenses } from './rules/select-senses';
-import { createTerms } from './rules/terms';
+import { isPhrase, splitPhrases } from './rules/split-phrases';
+import { createTerms, type Term } from './rules/terms';
 import type { Selection } from './text/selection';
 import { isUnknownWord, type Token } from './token';
 import { tokenize } from './tokenize';
@@ -22,11 +23,20 @@ function findUnknownWords(tokens: Token[], isShortened: boolean): string[] {
   return [...new Set(completeTokens.filter(isUnknownWord).map(({ word }) => word))];
 }
 
+function createTermsWithSenses(tokens: Token[], { rules }: Lexicon): Term[] {
+  const terms = createTerms(tokens, rules.featureCache);
+  selectSenses(terms, rules);
+  return terms;
+}
+
 /** The engine's pipeline. It is pure, synchronous and independent of the explanation language. */
 export function analyzeSelection({ text, isShortened }: Selection, lexicon: Lexicon): Analysis {
-  const tokens = tokenize(text, lexicon);
-  const terms = createTerms(tokens);
-  selectSenses(terms, lexicon.rules);
+  let tokens = tokenize(text, lexicon);
+  let terms = createTermsWithSenses(tokens, lexicon);
+  if (tokens.some(isPhrase)) {
+    tokens = splitPhrases(tokens, lexicon);
+    terms = createTermsWithSenses(tokens, lexicon);
+  }
   convertBuddhistYears(terms, lexicon.rules);
   assignReadings(tokens);
   return {

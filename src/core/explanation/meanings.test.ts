@@ -1,8 +1,10 @@
 import { Glossary } from '../../engine/dictionary/glossary';
+import { createTextTable } from '../../engine/dictionary/text-table';
 import { getSenseMeaning } from './meanings';
 
 function getKoreanMeaning(source, glosses) {
-  const createGlossary = (gloss = '') => new Glossary({ glosses: `${gloss}\n`, grammarTexts: {} });
+  const createGlossary = (gloss = '') =>
+    new Glossary({ glosses: createTextTable([gloss]), grammarTexts: {} });
   const dictionary = {
     language: 'ko',
     glossary: createGlossary(glosses.ko),

@@ -1,19 +1,19 @@
-import { LineTable } from './line-table';
 import { type GrammarText, type PackedGlossary, SENSE_SEPARATOR } from './packed-format';
+import { readText, type TextTable } from './text-table';
 
 /** The glosses and grammar texts of one explanation language. */
 export class Glossary {
-  private readonly glossLines: LineTable;
+  private readonly glossLines: TextTable;
   private readonly grammarTexts: Record<string, GrammarText>;
 
   constructor(packed: PackedGlossary) {
-    this.glossLines = new LineTable(packed.glosses);
+    this.glossLines = packed.glosses;
     this.grammarTexts = packed.grammarTexts;
   }
 
   /** Returns null when the sense has no gloss in this language. */
   getGloss(entryId: number, senseIndex: number): string | null {
-    return this.glossLines.getLine(entryId).split(SENSE_SEPARATOR)[senseIndex] || null;
+    return readText(this.glossLines, entryId).split(SENSE_SEPARATOR)[senseIndex] || null;
   }
 
   getGrammarText(ruleId: string): GrammarText {

@@ -1,24 +1,24 @@
-import { getOrCreate } from '../cache';
 import { RuleSet } from '../rules/rule-set';
 import type { Entry } from './entry';
 import { HeadwordIndex, type HeadwordMatch } from './headword-index';
-import { LineTable } from './line-table';
 import { decodeEntryLine, type PackedLexicon, ZERO_FREQUENCY_CODE } from './packed-format';
 import { SpellingModel } from './spelling-model';
+import { readText, type TextTable } from './text-table';
 
 /** The language-independent part of the dictionary. */
 export class Lexicon {
   readonly spellingModel: SpellingModel;
   readonly rules: RuleSet;
   private readonly headwords: HeadwordIndex;
-  private readonly entryLines: LineTable;
+  private readonly entryLines: TextTable;
   private readonly frequencies: string;
-  private readonly decodedEntries = new Map<number, Entry>();
+  private readonly decodedEntries: Entry[];
 
   constructor(packed: PackedLexicon) {
-    this.headwords = new HeadwordIndex(packed.headwords);
-    this.entryLines = new LineTable(packed.entries);
+    this.headwords = new HeadwordIndex(packed.headwords, packed.frequencies.length);
+    this.entryLines = packed.entries;
     this.frequencies = packed.frequencies;
+    this.decodedEntries = Array(packed.frequencies.length);
     this.spellingModel = new SpellingModel(packed.letterCosts);
     this.rules = new RuleSet(packed.rules);
   }
@@ -28,11 +28,7 @@ export class Lexicon {
   }
 
   getEntry(id: number): Entry {
-    return getOrCreate(this.decodedEntries, id, () => {
-      const { source, parts, senses } = decodeEntryLine(this.entryLines.getLine(id));
-      const thai = this.headwords.getHeadword(id);
-      return { id, thai, source, frequency: this.getFrequency(id), parts, senses };
-    });
+    return (this.decodedEntries[id] ??= this.decodeEntry(id));
   }
 
   findEntry(headword: string): Entry | null {
@@ -51,5 +47,11 @@ export class Lexicon {
       const partEntry = this.findEntry(part);
       return partEntry?.parts.length ? this.getSmallestParts(partEntry) : [part];
     });
+  }
+
+  private decodeEntry(id: number): Entry {
+    const { source, parts, senses } = decodeEntryLine(readText(this.entryLines, id));
+    const thai = this.headwords.getHeadword(id);
+    return { id, thai, source, frequency: this.getFrequency(id), parts, senses };
   }
 }

@@ -1,25 +1,29 @@
 import type { Entry, EntrySource, PartOfSpeech, Register, Sense } from './entry';
+import type { TextTable } from './text-table';
 
 /**
- * The built dictionary. A few long strings parse many times faster than an object for each
- * entry, so line N of each string belongs to entry N and is decoded on demand.
+ * The built dictionary. A few long ASCII strings load many times faster than an object for each
+ * entry, so item N of each belongs to entry N and is decoded on demand.
  */
 export interface PackedLexicon {
-  /** Sorted by code unit. */
+  /** The output of packHeadwords. */
   headwords: string;
-  /** One letter for each entry, "a" for 0, with no line breaks. */
+  /** One letter for each entry, "a" for 0. */
   frequencies: string;
-  entries: string;
+  entries: TextTable;
   /** The spelling model's table. */
   letterCosts: string;
   rules: PackedRules;
 }
 
+export type PackedSenseRule = [sense: string, pattern: string];
+
 export interface PackedRules {
   /** Each class's members, separated by "|". */
   wordClasses: Record<string, string>;
-  /** By headword, in order of precedence. */
-  senseRules: Record<string, [sense: string, pattern: string][]>;
+  /** For each entry, the JSON of its rules in order of precedence, or "". */
+  senseRules: TextTable;
+  generalSenseRules: PackedSenseRule[];
   /** By what the pattern's anchor names. */
   grammarRules: Record<string, [ruleId: string, rank: number, pattern: string][]>;
 }
@@ -32,7 +36,7 @@ export interface GrammarText {
 
 /** Everything that depends on one explanation language. */
 export interface PackedGlossary {
-  glosses: string;
+  glosses: TextTable;
   grammarTexts: Record<string, GrammarText>;
 }
 

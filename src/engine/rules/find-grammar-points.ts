@@ -2,6 +2,7 @@ import type { Lexicon } from '../dictionary/lexicon';
 import { type MatchedTerm, matchPattern } from './match-pattern';
 import type { GrammarRule } from './rule-set';
 import { selectSenses } from './select-senses';
+import type { TermTest } from './term-tests';
 import { expandTerm, type Term } from './terms';
 
 export const MAX_GRAMMAR_POINT_COUNT = 5;
@@ -17,12 +18,17 @@ export interface GrammarPoint {
 /** Expands the words of the class `split`, and selects senses for the words that replace them. */
 function createGrammarTerms(terms: Term[], lexicon: Lexicon): Term[] {
   const { rules } = lexicon;
-  const shouldExpand = rules.getTermTest('@split');
+  const isInSplitClass = rules.getTermTest('@split');
+  const shouldExpand: TermTest = (features) => features.kind === 'word' && isInSplitClass(features);
   const expandedTerms: Term[] = [];
   const newIndexes: number[] = [];
   for (const term of terms) {
+    if (!shouldExpand(term.features)) {
+      expandedTerms.push(term);
+      continue;
+    }
     for (const expandedTerm of expandTerm(term, shouldExpand, lexicon)) {
-      if (expandedTerm !== term) newIndexes.push(expandedTerms.length);
+      newIndexes.push(expandedTerms.length);
       expandedTerms.push(expandedTerm);
     }
   }
@@ -39,7 +45,8 @@ export function findGrammarPoints(terms: Term[], lexicon: Lexicon): GrammarPoint
   const grammarTerms = createGrammarTerms(terms, lexicon);
   const candidates: { rule: GrammarRule; index: number }[] = [];
   grammarTerms.forEach((term, index) => {
-    for (const rule of lexicon.rules.getGrammarRules(term)) candidates.push({ rule, index });
+    for (const rule of lexicon.rules.getGrammarRules(term.features))
+      candidates.push({ rule, index });
   });
   candidates.sort((left, right) => left.rule.rank - right.rule.rank);
   const points: GrammarPoint[] = [];

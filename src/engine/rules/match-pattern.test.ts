@@ -1,5 +1,6 @@
 import type { Entry, PartOfSpeech } from '../dictionary/entry';
 import type { Token, TokenKind } from '../token';
+import { FeatureCache } from './features';
 import { matchPattern } from './match-pattern';
 import { compilePattern } from './pattern-syntax';
 import { TermTestCompiler } from './term-tests';
@@ -49,7 +50,10 @@ function createToken(word: string): Token {
 /** Returns the words of the first match in `text`, whose tokens are separated by "·". */
 function findMatch(source: string, text: string) {
   const pattern = compilePattern(source, new TermTestCompiler(WORD_CLASSES));
-  const terms = createTerms(text.split('·').map(createToken));
+  const terms = createTerms(
+    text.split('·').map(createToken),
+    new FeatureCache(Object.keys(WORD_CLASSES).length),
+  );
   const match = terms.map((_, index) => matchPattern(pattern, terms, index)).find(Boolean);
   return match?.map(({ term, isKey }) => (isKey ? `[${term.token.word}]` : term.token.word));
 }
@@ -145,7 +149,10 @@ describe('clauses', () => {
     ['กิน·,·ปลา', 2],
     ['ดี· ·5555· ·แมว', 2],
   ])('%s has %d', (text, expectedCount) => {
-    const terms = createTerms(text.split('·').map(createToken));
+    const terms = createTerms(
+      text.split('·').map(createToken),
+      new FeatureCache(Object.keys(WORD_CLASSES).length),
+    );
     expect(new Set(terms.map(({ clauseIndex }) => clauseIndex)).size).toBe(expectedCount);
   });
 });

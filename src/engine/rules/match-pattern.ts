@@ -37,17 +37,19 @@ function matchFrom(
       if (getNextTerm(side, lastIndex, false)) return null;
       return matchFrom(side, nextElementIndex, lastIndex, true);
     case 'not':
-      if (term && element.test(term)) return null;
+      if (term && element.test(term.features)) return null;
       return matchFrom(side, nextElementIndex, lastIndex, mayLeaveClause);
     case 'term': {
       const rest =
-        term && element.test(term) && matchFrom(side, nextElementIndex, lastIndex + step, false);
+        term &&
+        element.test(term.features) &&
+        matchFrom(side, nextElementIndex, lastIndex + step, false);
       if (rest) return [{ term, isKey: element.isKey }, ...rest];
       if (!element.isOptional) return null;
       return matchFrom(side, nextElementIndex, lastIndex, mayLeaveClause);
     }
     case 'repetition': {
-      const canRepeat = term && repeatCount < MAX_GAP_LENGTH && element.test(term);
+      const canRepeat = term && repeatCount < MAX_GAP_LENGTH && element.test(term.features);
       const rest =
         canRepeat && matchFrom(side, elementIndex, lastIndex + step, false, repeatCount + 1);
       if (rest) return [{ term, isKey: false }, ...rest];
@@ -75,13 +77,13 @@ function getNextTerm({ terms, step }: Side, lastIndex: number, mayLeaveClause: b
 function rejectsNeighbor(elements: Element[], terms: Term[], index: number): boolean {
   const element = elements.length > 0 ? elements[0]! : null;
   if (element?.type !== 'term' || element.isOptional) return false;
-  return index < 0 || index >= terms.length || !element.test(terms[index]!);
+  return index < 0 || index >= terms.length || !element.test(terms[index]!.features);
 }
 
 function hasCue(cue: TermTest, terms: Term[], anchorIndex: number): boolean {
   const end = Math.min(terms.length, anchorIndex + MAX_CUE_DISTANCE + 1);
   for (let index = Math.max(0, anchorIndex - MAX_CUE_DISTANCE); index < end; index++) {
-    if (index !== anchorIndex && cue(terms[index]!)) return true;
+    if (index !== anchorIndex && cue(terms[index]!.features)) return true;
   }
   return false;
 }
@@ -96,7 +98,7 @@ export function matchPattern(
   const isRuledOut =
     rejectsNeighbor(pattern.before, terms, anchorIndex - 1) ||
     rejectsNeighbor(pattern.after, terms, anchorIndex + 1) ||
-    !pattern.anchor(anchor);
+    !pattern.anchor(anchor.features);
   if (isRuledOut) return null;
   const after = matchFrom({ elements: pattern.after, terms, step: 1 }, 0, anchorIndex, false);
   const before =

@@ -1,13 +1,10 @@
+import { getOrCreate } from '../cache';
 import type { Entry } from '../dictionary/entry';
-import type { PackedRules } from '../dictionary/packed-format';
-import { getOrCreate } from './get-or-create';
-import { memoizeByTerm } from './memoize-by-term';
+import type { PackedRules, PackedSenseRule } from '../dictionary/packed-format';
+import { readText } from '../dictionary/text-table';
+import { FeatureCache, type Features, getLastPart } from './features';
 import { compilePattern, type Pattern } from './pattern-syntax';
 import { type TermTest, TermTestCompiler } from './term-tests';
-import { getLastPart, getStandardWord, getTermPartOfSpeech, type Term } from './terms';
-
-/** Stands for every headword in a sense rule. */
-export const ANY_HEADWORD = '*';
 
 export interface SenseRule {
   senseIndex: number;
@@ -28,23 +25,24 @@ function findSenseIndex({ senses }: Entry, sense: string): number {
   return keyIndex === -1 ? senses.findIndex(({ pos }) => partsOfSpeech.includes(pos)) : keyIndex;
 }
 
-/** Returns the keys under which grammar rules for `term` may be filed. */
-function getAnchorKeys(term: Term): Set<string> {
-  const { word, kind, entry } = term.token;
-  const partKeys = [`${entry?.parts[0] ?? ''}-`, `-${getLastPart(term) ?? ''}`];
-  const wordKeys = entry ? [word, getStandardWord(term), ...partKeys] : [kind];
-  return new Set([...wordKeys, getTermPartOfSpeech(term)]);
+/** Returns the keys under which the grammar rules for a term may be filed. */
+function getAnchorKeys(features: Features): string[] {
+  const { word, standardWord, parts, kind, pos } = features;
+  const partKeys = [`${parts[0] ?? ''}-`, `-${getLastPart(features) ?? ''}`];
+  return [...new Set([word, standardWord, ...partKeys, kind, pos])];
 }
 
 /** The sense and grammar rules. Each is compiled when a text first needs it. */
 export class RuleSet {
+  readonly featureCache: FeatureCache;
   private readonly compiler: TermTestCompiler;
-  private readonly wordSets = new Map<string, Set<string>>();
   private readonly patterns = new Map<string, Pattern>();
   private readonly senseRules = new Map<Entry, SenseRule[]>();
+  private readonly grammarRules = new Map<Features, GrammarRule[]>();
 
   constructor(private readonly packed: PackedRules) {
     this.compiler = new TermTestCompiler(packed.wordClasses);
+    this.featureCache = new FeatureCache(this.compiler.classNames.length);
   }
 
   /** Returns the entry's own rules, then the general rules for its parts of speech. */
@@ -52,20 +50,18 @@ export class RuleSet {
     return getOrCreate(this.senseRules, entry, () => this.compileSenseRules(entry));
   }
 
-  /** Returns the grammar rules whose anchor matches `term`. */
-  readonly getGrammarRules = memoizeByTerm((term): GrammarRule[] =>
-    [...getAnchorKeys(term)]
-      .flatMap((anchorKey) => this.packed.grammarRules[anchorKey] ?? [])
-      .map(([ruleId, rank, source]) => ({ ruleId, rank, pattern: this.getPattern(source) }))
-      .filter(({ pattern }) => pattern.anchor(term)),
-  );
+  /** Returns the grammar rules whose anchor matches `features`. */
+  getGrammarRules(features: Features): GrammarRule[] {
+    return getOrCreate(this.grammarRules, features, () =>
+      getAnchorKeys(features)
+        .flatMap((anchorKey) => this.packed.grammarRules[anchorKey] ?? [])
+        .map(([ruleId, rank, source]) => ({ ruleId, rank, pattern: this.getPattern(source) }))
+        .filter(({ pattern }) => pattern.anchor(features)),
+    );
+  }
 
   getWords(wordClass: string): Set<string> {
-    return getOrCreate(
-      this.wordSets,
-      wordClass,
-      () => new Set(this.compiler.expandAtoms(wordClass)),
-    );
+    return this.compiler.getAtomSet(wordClass);
   }
 
   getTermTest(source: string): TermTest {
@@ -77,8 +73,10 @@ export class RuleSet {
   }
 
   private compileSenseRules(entry: Entry): SenseRule[] {
-    const { senseRules } = this.packed;
-    const rules = [...(senseRules[entry.thai] ?? []), ...(senseRules[ANY_HEADWORD] ?? [])]
+    const ownRules: PackedSenseRule[] = JSON.parse(
+      readText(this.packed.senseRules, entry.id) || '[]',
+    );
+    const rules = [...ownRules, ...this.packed.generalSenseRules]
       .map(([sense, source]) => ({ senseIndex: findSenseIndex(entry, sense), source }))
       .filter(({ senseIndex }) => senseIndex !== -1);
     // The first sense is the default, so the last rules that select it need not run.

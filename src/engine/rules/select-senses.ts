@@ -1,17 +1,29 @@
 import { matchPattern } from './match-pattern';
-import type { RuleSet } from './rule-set';
+import type { RuleSet, SenseRule } from './rule-set';
 import type { Term } from './terms';
 
 /** A word is selected again when one of this many following words has left its commonest sense. */
 const REVISION_DISTANCE = 3;
 
+function findSenseIndex(terms: Term[], index: number, senseRules: SenseRule[]): number {
+  for (const { pattern, senseIndex } of senseRules) {
+    if (matchPattern(pattern, terms, index)) return senseIndex;
+  }
+  return 0;
+}
+
 function selectSense(terms: Term[], index: number, rules: RuleSet): void {
-  const { token } = terms[index]!;
+  const term = terms[index]!;
+  const { token } = term;
   if (token.kind !== 'word' || !token.entry || token.entry.senses.length === 1) return;
-  const rule = rules
-    .getSenseRules(token.entry)
-    .find(({ pattern }) => matchPattern(pattern, terms, index));
-  token.senseIndex = rule?.senseIndex ?? 0;
+  const senseIndex = findSenseIndex(terms, index, rules.getSenseRules(token.entry));
+  if (senseIndex === token.senseIndex) return;
+  token.senseIndex = senseIndex;
+  term.features = rules.featureCache.getFeatures(token);
+  const next = terms[index + 1];
+  if (next?.token.kind === 'repetition') {
+    next.features = rules.featureCache.getFeatures(next.token, term.features.pos);
+  }
 }
 
 function precedesChange(terms: Term[], index: number): boolean {

@@ -1,10 +1,8 @@
+import { getOrCreate } from '../cache';
 import { PARTS_OF_SPEECH } from '../dictionary/entry';
-import { getSense } from '../token';
-import { getOrCreate } from './get-or-create';
-import { memoizeByTerm } from './memoize-by-term';
-import { getLastPart, getStandardWord, getTermPartOfSpeech, isYear, type Term } from './terms';
+import { type Features, getLastPart, MEMBER, NOT_MEMBER, UNTESTED } from './features';
 
-export type TermTest = (term: Term) => boolean;
+export type TermTest = (features: Features) => boolean;
 
 export const matchAnyTerm: TermTest = () => true;
 
@@ -13,44 +11,44 @@ const isPartOfSpeech = (name: string) => PARTS_OF_SPEECH.some((pos) => pos === n
 const isExclusion = (atom: string) => atom.startsWith('!');
 
 function compileAtom(atom: string): TermTest {
-  const [word = '', sense] = atom.split(':');
+  const [atomWord = '', sense] = atom.split(':');
   if (sense !== undefined) {
-    return (term) =>
-      (word === '' || term.token.word === word || getStandardWord(term) === word) &&
-      (getSense(term.token)?.key === sense || getTermPartOfSpeech(term) === sense);
+    return ({ word, standardWord, senseKey, pos }) =>
+      (senseKey === sense || pos === sense) &&
+      (atomWord === '' || word === atomWord || standardWord === atomWord);
   }
   if (atom === 'any') return matchAnyTerm;
-  if (isPartOfSpeech(atom)) return (term) => getTermPartOfSpeech(term) === atom;
-  if (['name', 'number', 'unknown'].includes(atom)) return ({ token }) => token.kind === atom;
-  if (atom === 'year') return isYear;
+  if (isPartOfSpeech(atom)) return ({ pos }) => pos === atom;
+  if (['name', 'number', 'unknown'].includes(atom)) return ({ kind }) => kind === atom;
+  if (atom === 'year') return ({ isYear }) => isYear;
   const name = atom.replace(/^[%-]|-$/, '');
   if (atom.startsWith('%') && isPartOfSpeech(name)) {
-    return ({ token }) => token.entry?.senses.some(({ pos }) => pos === name) ?? false;
+    return ({ senses }) => senses.some(({ pos }) => pos === name);
   }
-  if (THAI_WORD.test(name) && atom.endsWith('-'))
-    return ({ token }) => token.entry?.parts[0] === name;
+  if (THAI_WORD.test(name) && atom.endsWith('-')) return ({ parts }) => parts[0] === name;
   if (THAI_WORD.test(name) && atom.startsWith('-')) {
-    return (term) => getLastPart(term) === name;
+    return (features) => getLastPart(features) === name;
   }
   throw new Error(`unknown pattern atom "${atom}"`);
 }
 
-function compileWords(words: Set<string>): TermTest {
-  return (term) => {
-    const standardWord = getStandardWord(term);
-    return (
-      words.has(standardWord) || (standardWord !== term.token.word && words.has(term.token.word))
-    );
-  };
+function matchesAny(tests: TermTest[], features: Features): boolean {
+  for (const test of tests) {
+    if (test(features)) return true;
+  }
+  return false;
 }
 
 /** Compiles "|"-separated atoms, over the word classes of data/word-classes, into tests for one term. */
 export class TermTestCompiler {
+  readonly classNames: string[];
   private readonly tests = new Map<string, TermTest>();
-  private readonly classTests = new Map<string, TermTest>();
-  private readonly cueTests = new Map<string, TermTest>();
+  private readonly atomSets = new Map<string, Set<string>>();
+  private readonly atomTests = new Map<string, TermTest>();
 
-  constructor(private readonly wordClasses: Record<string, string>) {}
+  constructor(private readonly wordClasses: Record<string, string>) {
+    this.classNames = Object.keys(wordClasses);
+  }
 
   /** Returns the atoms of the "|"-separated `source`, with word classes expanded and no exclusions. */
   expandAtoms(source: string): string[] {
@@ -62,23 +60,34 @@ export class TermTestCompiler {
 
   compileTest(source: string): TermTest {
     return getOrCreate(this.tests, source, () => {
-      const atoms = source.split('|');
-      const isIncluded = this.compileAlternatives(atoms.filter((atom) => !isExclusion(atom)));
-      const exclusions = atoms.filter(isExclusion).map((atom) => atom.slice(1));
-      if (exclusions.length === 0) return isIncluded;
-      const isExcluded = this.compileAlternatives(exclusions);
-      return (term) => isIncluded(term) && !isExcluded(term);
+      const words = new Set<string>();
+      const inclusions: TermTest[] = [];
+      const exclusions: TermTest[] = [];
+      for (const atom of source.split('|')) {
+        if (THAI_WORD.test(atom)) words.add(atom);
+        else if (isExclusion(atom)) exclusions.push(this.compileTest(atom.slice(1)));
+        else inclusions.push(this.compileAtomOrClass(atom));
+      }
+      if (words.size > 0) {
+        inclusions.push(
+          ({ word, standardWord }) =>
+            words.has(word) || (standardWord !== word && words.has(standardWord)),
+        );
+      }
+      if (inclusions.length === 1 && exclusions.length === 0) return inclusions[0]!;
+      return (features) => matchesAny(inclusions, features) && !matchesAny(exclusions, features);
     });
   }
 
   /** A cue word also counts as a part of a compound. */
   compileCue(source: string): TermTest {
-    return getOrCreate(this.cueTests, source, () => {
-      const test = this.compileTest(source);
-      const atoms = new Set(this.expandAtoms(source));
-      return (term) =>
-        test(term) || (term.token.entry?.parts.some((part) => atoms.has(part)) ?? false);
-    });
+    const test = this.compileTest(source);
+    return (features) =>
+      test(features) || features.parts.some((part) => this.getAtomSet(source).has(part));
+  }
+
+  getAtomSet(source: string): Set<string> {
+    return getOrCreate(this.atomSets, source, () => new Set(this.expandAtoms(source)));
   }
 
   private getMembers(wordClass: string): string {
@@ -87,19 +96,24 @@ export class TermTestCompiler {
     return members;
   }
 
-  /** Many rules share a class, and it may have hundreds of atoms, so its results are cached. */
-  private compileClass(wordClass: string): TermTest {
-    return getOrCreate(this.classTests, wordClass, () =>
-      memoizeByTerm(this.compileTest(this.getMembers(wordClass))),
+  private compileAtomOrClass(atom: string): TermTest {
+    return getOrCreate(this.atomTests, atom, () =>
+      atom.startsWith('@') ? this.compileClass(atom) : compileAtom(atom),
     );
   }
 
-  private compileAlternatives(atoms: string[]): TermTest {
-    const words = new Set(atoms.filter((atom) => THAI_WORD.test(atom)));
-    const tests = atoms
-      .filter((atom) => !words.has(atom))
-      .map((atom) => (atom.startsWith('@') ? this.compileClass(atom) : compileAtom(atom)));
-    if (words.size > 0) tests.unshift(compileWords(words));
-    return tests.length === 1 ? tests[0]! : (term) => tests.some((test) => test(term));
+  /** A class may have hundreds of atoms, so it is compiled on first use and its results are kept. */
+  private compileClass(wordClass: string): TermTest {
+    const members = this.getMembers(wordClass);
+    const classIndex = this.classNames.indexOf(wordClass.slice(1));
+    let testMembers: TermTest | undefined;
+    return (features) => {
+      const { classResults } = features;
+      if (classResults[classIndex] === UNTESTED) {
+        testMembers ??= this.compileTest(members);
+        classResults[classIndex] = testMembers(features) ? MEMBER : NOT_MEMBER;
+      }
+      return classResults[classIndex] === MEMBER;
+    };
   }
 }

@@ -1,6 +1,8 @@
 import type { PartOfSpeech } from '../dictionary/entry';
 import type { Lexicon } from '../dictionary/lexicon';
-import { getPartOfSpeech, getSense, type Token } from '../token';
+import { getPartOfSpeech, type Token } from '../token';
+import type { FeatureCache, Features } from './features';
+import type { TermTest } from './term-tests';
 
 /** A token as patterns see it. Whitespace and punctuation are not terms; they end a clause. */
 export interface Term {
@@ -8,8 +10,8 @@ export interface Term {
   /** The index of the token that this term is, or is a part of. */
   tokenIndex: number;
   clauseIndex: number;
-  /** For ๆ, the word that it repeats, whose part of speech it shares. */
-  repeatedToken: Token | null;
+  /** Those of the token's current sense. ๆ has the part of speech of the word that it repeats. */
+  features: Features;
 }
 
 const CLAUSE_INITIAL_PARTS: PartOfSpeech[] = ['noun', 'pronoun', 'conjunction'];
@@ -19,7 +21,9 @@ const isForeignWord = ({ kind, word }: Token) =>
 
 /** 5555, or 555 at the end of the text, is laughter. It ends a clause, as an emoji does. */
 function isLaughter(token: Token, nextToken: Token | undefined): boolean {
-  return /^5{3,}$/.test(token.word) && (!nextToken || token.word.length > 3);
+  return (
+    token.kind === 'number' && /^5{3,}$/.test(token.word) && (!nextToken || token.word.length > 3)
+  );
 }
 
 /** Thai puts spaces around numbers, names, foreign words and abbreviations. */
@@ -33,13 +37,13 @@ function isInnerSpace(previous: Term, token: Token): boolean {
   if (partOfSpeech === 'conjunction') return false;
   if (previous.token.word.endsWith('ๆ')) {
     // A space always follows ๆ, so only the words on both sides tell whether the clause goes on.
-    const isClauseIncomplete = CLAUSE_INITIAL_PARTS.includes(getTermPartOfSpeech(previous));
+    const isClauseIncomplete = CLAUSE_INITIAL_PARTS.includes(previous.features.pos);
     return isClauseIncomplete || partOfSpeech === 'particle' || partOfSpeech === 'preposition';
   }
   return isSpacedInClause(previous.token) || isSpacedInClause(token);
 }
 
-export function createTerms(tokens: Token[]): Term[] {
+export function createTerms(tokens: Token[], featureCache: FeatureCache): Term[] {
   const terms: Term[] = [];
   let clauseIndex = 0;
   let separator = '';
@@ -54,43 +58,29 @@ export function createTerms(tokens: Token[]): Term[] {
       separator === '' || (separator === ' ' && previous && isInnerSpace(previous, token));
     if (!continuesClause) clauseIndex++;
     separator = '';
-    const repeatedToken = token.kind === 'repetition' && previous ? previous.token : null;
-    terms.push({ token, tokenIndex, clauseIndex, repeatedToken });
+    const repeatedPos = token.kind === 'repetition' ? previous?.features.pos : undefined;
+    terms.push({
+      token,
+      tokenIndex,
+      clauseIndex,
+      features: featureCache.getFeatures(token, repeatedPos),
+    });
   });
   return terms;
 }
 
 /** Returns the parts, or else the standard form, of a word that satisfies `shouldExpand`. */
-export function expandTerm(
-  term: Term,
-  shouldExpand: (term: Term) => boolean,
-  lexicon: Lexicon,
-): Term[] {
-  const { token } = term;
-  if (token.kind !== 'word' || !token.entry || !shouldExpand(term)) return [term];
-  const createTerm = (word: string) => ({
-    ...term,
-    token: { ...token, word, entry: lexicon.findEntry(word), senseIndex: 0 },
-  });
-  if (token.entry.parts.length === 0) return [createTerm(getStandardWord(term))];
-  return token.entry.parts.flatMap((part) => expandTerm(createTerm(part), shouldExpand, lexicon));
-}
-
-/** A word without an entry, Thai or foreign, is most often a noun. */
-export function getTermPartOfSpeech({ token, repeatedToken }: Term) {
-  return getPartOfSpeech(repeatedToken ?? token) ?? 'noun';
-}
-
-/** A headword such as ค่อยๆ has no listed parts, but ๆ counts as its last part. */
-export function getLastPart({ token: { entry } }: Term): string | undefined {
-  return entry?.thai.endsWith('ๆ') ? 'ๆ' : entry?.parts.at(-1);
-}
-
-export function isYear({ token }: Term): boolean {
-  return token.kind === 'number' && /^2[3-6]\d\d$/.test(token.word);
-}
-
-/** A chat spelling or an abbreviation also matches as its standard form. */
-export function getStandardWord({ token }: Term): string {
-  return getSense(token)?.standardForm ?? token.word;
+export function expandTerm(term: Term, shouldExpand: TermTest, lexicon: Lexicon): Term[] {
+  const { token, features } = term;
+  if (!shouldExpand(features)) return [term];
+  function createTerm(word: string): Term {
+    const wordToken = { ...token, word, entry: lexicon.findEntry(word), senseIndex: 0 };
+    return {
+      ...term,
+      token: wordToken,
+      features: lexicon.rules.featureCache.getFeatures(wordToken),
+    };
+  }
+  if (features.parts.length === 0) return [createTerm(features.standardWord)];
+  return features.parts.flatMap((part) => expandTerm(createTerm(part), shouldExpand, lexicon));
 }

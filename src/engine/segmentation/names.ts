@@ -9,6 +9,7 @@ export const NAME_SENSE_KEY = 'name';
 const MAX_GIVEN_NAME_LENGTH = 14;
 const MAX_SURNAME_LENGTH = 22;
 const MAX_RARE_FREQUENCY = 8;
+const FUNCTION_WORD_FREQUENCY = 13;
 
 /**
  * Names are built from short nouns, adjectives and verbs of good omen. From these frequencies on,
@@ -25,6 +26,7 @@ const isListedName = (entry: Entry | null) =>
   entry?.senses.some(({ key }) => key === NAME_SENSE_KEY);
 const isRareWord = ({ entry }: Span) =>
   isListedName(entry) || (entry?.frequency ?? 0) <= MAX_RARE_FREQUENCY;
+const isNoun = ({ senses }: Entry) => senses[0].pos === 'noun';
 const isThaiWord = (span: Span | undefined) => span?.kind === 'word' || span?.kind === 'unknown';
 const getLength = (spans: Span[]) => (spans.at(-1)?.end ?? 0) - (spans[0]?.start ?? 0);
 
@@ -36,7 +38,6 @@ class NameMerger {
   ) {}
 
   mergeNameAfter(index: number): void {
-    this.separateTitle(index);
     const title = this.spans[index];
     const next = this.spans[index + 1];
     if (
@@ -49,12 +50,11 @@ class NameMerger {
     if (!this.isInClass(title, '@title')) return;
 
     const nameIndex = this.skipSpace(index + 1);
-    const givenName = this.findNameAt(nameIndex, MAX_GIVEN_NAME_LENGTH);
+    const givenName = this.findGivenName(nameIndex);
     if (givenName.length === 0) return;
     const nameEndIndex = nameIndex + givenName.length;
     const surnameIndex = this.skipSpace(nameEndIndex);
-    const surname =
-      surnameIndex > nameEndIndex ? this.findNameAt(surnameIndex, MAX_SURNAME_LENGTH) : [];
+    const surname = surnameIndex > nameEndIndex ? this.findSurname(surnameIndex) : [];
     // นาง is also "she", so that common words after it need a surname to count as a name.
     const isSentence =
       this.isInClass(title, '@pronoun-title') &&
@@ -81,8 +81,8 @@ class NameMerger {
     return /[ \u00A0]/.test(this.text.charAt(this.spans[index]?.start ?? -1)) ? index + 1 : index;
   }
 
-  /** Returns the adjacent words from `index` on that can form a name of at most `maxLength`. */
-  private findNameAt(index: number, maxLength: number): Span[] {
+  /** Returns the adjacent words from `index` on, up to the first that passes `maxLength`. */
+  private getRun(index: number, maxLength: number): Span[] {
     const run: Span[] = [];
     while (getLength(run) <= maxLength) {
       const span = this.spans[index + run.length];
@@ -91,18 +91,39 @@ class NameMerger {
       if (!span || !(isThaiWord(span) || isLetter)) break;
       run.push(span);
     }
+    return run;
+  }
+
+  /** In a run of a name's length, a sentence word that satisfies `isTolerated` does not end the name. */
+  private findName(
+    index: number,
+    maxLength: number,
+    isTolerated: (entry: Entry) => boolean,
+  ): Span[] {
+    const run = this.getRun(index, maxLength);
     const isShortRun = getLength(run) <= maxLength;
     const lastUnknownIndex = run.findLastIndex(({ entry }) => !entry);
-    // Inside a run of a name's length, a noun or a word before an unknown one is part of the name.
-    const isInsideName = ({ entry }: Span, spanIndex: number) =>
-      isShortRun &&
-      spanIndex > 0 &&
-      (spanIndex < lastUnknownIndex || entry?.senses[0].pos === 'noun');
-    const endIndex = run.findIndex(
-      (span, spanIndex) => this.isSentenceWord(span) && !isInsideName(span, spanIndex),
-    );
+    const endIndex = run.findIndex((span, spanIndex) => {
+      if (!span.entry || !this.isSentenceWord(span)) return false;
+      return (
+        !isShortRun || spanIndex === 0 || !(spanIndex < lastUnknownIndex || isTolerated(span.entry))
+      );
+    });
     const name = endIndex === -1 ? run : run.slice(0, endIndex);
     return getLength(name) <= maxLength ? name : [];
+  }
+
+  private findGivenName(index: number): Span[] {
+    return this.findName(index, MAX_GIVEN_NAME_LENGTH, isNoun);
+  }
+
+  /** After a given name and a space, a short run is far more often a surname than a clause. */
+  private findSurname(index: number): Span[] {
+    const afterNameWords = this.lexicon.rules.getWords('@after-name');
+    const isTolerated = (entry: Entry) =>
+      isNoun(entry) ||
+      (entry.frequency < FUNCTION_WORD_FREQUENCY && !afterNameWords.has(entry.thai));
+    return this.findName(index, MAX_SURNAME_LENGTH, isTolerated);
   }
 
   private replaceByName(name: Span[]): void {
@@ -118,7 +139,7 @@ class NameMerger {
   }
 
   /** The segmenter can put a name's first letters into its title: นายก|ฤษฎา for นาย|กฤษฎา. */
-  private separateTitle(index: number): void {
+  separateTitle(index: number): void {
     const span = this.spans[index]!;
     const next = this.spans[index + 1];
     if (span.kind !== 'unknown' && next?.kind !== 'unknown') return;
@@ -146,5 +167,9 @@ class NameMerger {
 /** Merges the words of each personal name that follows a title. It changes `spans` in place. */
 export function mergeNames(spans: Span[], text: string, lexicon: Lexicon): void {
   const merger = new NameMerger(spans, text, lexicon);
-  for (let index = 0; index < spans.length; index++) merger.mergeNameAfter(index);
+  const titles = lexicon.rules.getWords('@title|@kinship-title');
+  for (let index = 0; index < spans.length; index++) {
+    merger.separateTitle(index);
+    if (titles.has(spans[index]!.entry?.thai ?? '')) merger.mergeNameAfter(index);
+  }
 }
