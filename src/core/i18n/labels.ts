@@ -11,12 +11,17 @@ export function getInterfaceLabels(language: Language): InterfaceLabels {
 
 function createWordLabels(language: Language) {
   const t = i18n.getFixedT(language, 'explanation');
+  // Translating each of these keys with `t` would take a tenth of a cold start.
+  const { word, partsOfSpeech, registers, tones }: typeof en = i18n.getResourceBundle(
+    language,
+    'explanation',
+  );
   return {
-    ...t('word', { returnObjects: true }),
-    partsOfSpeech: t('partsOfSpeech', { returnObjects: true }),
-    registers: t('registers', { returnObjects: true }),
-    tones: t('tones', { returnObjects: true }),
-    formatRepetition: (word: string) => t('word.repetition', { word }),
+    ...word,
+    partsOfSpeech,
+    registers,
+    tones,
+    formatRepetition: (repeatedWord: string) => t('word.repetition', { word: repeatedWord }),
     formatBuddhistYear: (year: string, westernYear: number) =>
       t('word.buddhistYear', { year, westernYear }),
   };
