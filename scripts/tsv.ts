@@ -16,7 +16,7 @@ export function readTsvFile<Column extends string>(
 ): TsvRow<Column>[] {
   const displayPath = path.relative(process.cwd(), filePath);
   const [header, ...rows] = parseRecords(filePath, displayPath);
-  const columnNames = header?.record ?? [];
+  const columnNames = header?.record.map((name) => name.toLowerCase()) ?? [];
   const missingColumns = columns.filter((column) => !columnNames.includes(column));
   if (missingColumns.length > 0) {
     throw new Error(
@@ -57,6 +57,10 @@ function parseRecords(filePath: string, displayPath: string) {
       relax_quotes: true,
       skip_records_with_empty_values: true,
     }) as unknown as { record: string[]; info: Info }[];
+    // A stray opening quote would otherwise merge the following rows into one field.
+    const mergedRecord = records.find(({ record }) => /[\r\n]/.test(record.join('')));
+    if (mergedRecord)
+      throw new Error(`a quoted field spans lines, up to line ${mergedRecord.info.lines}`);
     return records.map(({ record, info }) => ({ record: record.map(cleanField), info }));
   } catch (error) {
     throw new Error(`${displayPath}: ${(error as Error).message}`, { cause: error });
