@@ -1,28 +1,38 @@
 .launcher {
   position: fixed;
   inset: 0;
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template: 'header main' auto 'aside main' 1fr / 300px minmax(0, max-content);
   justify-content: center;
-  align-items: flex-start;
-  gap: 24px 36px;
+  column-gap: 36px;
   padding: 20px;
   overflow: auto;
   font-size: 14px;
   color: var(--text);
   background: light-dark(#e9e6f1, #0a090e);
 
-  aside {
-    width: 300px;
+  /* In a narrow window the frames come first, and the controls follow in columns. */
+  @media (width < 1240px) {
+    grid-template: 'header' max-content 'main' max-content 'aside' max-content / minmax(0, 846px);
+
+    main {
+      margin-bottom: 24px;
+    }
   }
 
   header {
-    display: flex;
-    align-items: center;
-    gap: 12px;
+    grid-area: header;
+  }
+
+  aside {
+    grid-area: aside;
+    columns: 280px;
   }
 
   h1 {
+    display: flex;
+    align-items: center;
+    gap: 12px;
     margin: 0;
     font-size: 24px;
     letter-spacing: -0.02em;
@@ -34,6 +44,7 @@
   }
 
   fieldset {
+    break-inside: avoid;
     margin: 0 0 10px;
     padding: 10px 14px;
     border: 0;
@@ -83,6 +94,7 @@
   }
 
   main {
+    grid-area: main;
     display: flex;
     flex-wrap: wrap;
     justify-content: center;

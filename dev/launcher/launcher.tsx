@@ -37,15 +37,16 @@ export function Launcher() {
   return (
     <div className="launcher" style={{ colorScheme }}>
       <ThemeVariables />
-      <aside>
-        <header>
-          <AppIcon size={44} />
-          <h1>Thai Reader</h1>
-        </header>
+      <header>
+        <h1>
+          <AppIcon size={44} /> Thai Reader
+        </h1>
         <p>
           Select Thai text in the article and tap ไทย. Both frames share one store. Purchases and
           translation are simulated: a translation reads “[ja] …”.
         </p>
+      </header>
+      <aside>
         <fieldset>
           <legend>Device</legend>
           <Select

@@ -131,12 +131,17 @@ test('a second word does not show the detail of the first', async () => {
   expect(screen.getByRole('heading', { name: 'กิน' })).toBeVisible();
 });
 
-test('Listen speaks the selection, and in a detail the word', async () => {
+test('Listen speaks the selection', async () => {
   await openExplanation('แมวกิน');
   await pressControl('Listen');
+  expect(device.speech.spokenTexts).toEqual(['แมวกิน']);
+});
+
+test('Listen in a word detail speaks only the word', async () => {
+  await openExplanation('แมวกิน');
   await pressControl('แมว');
   await pressControl('Listen');
-  expect(device.speech.spokenTexts).toEqual(['แมวกิน', 'แมว']);
+  expect(device.speech.spokenTexts).toEqual(['แมว']);
 });
 
 test('Listen is absent without a Thai voice', async () => {

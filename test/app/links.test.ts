@@ -85,9 +85,13 @@ describe.each([
     expect(device.sharing.texts).toEqual([]);
   });
 
-  test('an unknown link has a message and a way back', async () => {
+  test('an unknown link says that it cannot be opened', async () => {
     await openUrl(`${URL_SCHEME}://explanation?text=แมว`);
     expect(screen.getByText('This link cannot be opened')).toBeVisible();
+  });
+
+  test('Done leads from an unknown link to the tabs', async () => {
+    await openUrl(`${URL_SCHEME}://unknown`);
     await pressControl('Done');
     expect(screen.getByText('Not yet enabled')).toBeVisible();
   });

@@ -60,9 +60,9 @@ export async function launchApp(device, path = '/') {
   await advanceTime();
 }
 
-export async function restartApp(device, path) {
+export async function restartApp(device) {
   app.unmount();
-  await launchApp(device, path);
+  await launchApp(device);
 }
 
 export const getPathname = () => app.getPathname();

@@ -15,7 +15,7 @@ import { useThrottledPress } from './use-throttled-press';
 /** A bar of buttons must leave room for the content at the largest text size. */
 const MAX_LABEL_SCALE = 1.8;
 
-/** Below this window width, two large buttons fit side by side only without their icons. */
+/** Below this window width, labels fit on one line only without their icons. */
 const NARROW_WINDOW_WIDTH = 375;
 
 const VARIANTS = {
@@ -54,7 +54,7 @@ export function Button(props: ButtonProps) {
   const { background, foreground } = VARIANTS[variant];
   const handlePress = useThrottledPress(onPress);
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const hasRoomForIcon = !isBusy && !(isLarge && isNarrow);
+  const hasRoomForIcon = !isBusy && (isIconOnly || !isNarrow);
   return (
     <Pressable
       role="button"

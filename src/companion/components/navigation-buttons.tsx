@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import type { ViewStyle } from 'react-native';
 
 import { useLocalization } from '../i18n/use-localization';
 import { Button } from './button';
@@ -14,7 +15,9 @@ export function TrySentenceButton() {
   );
 }
 
-export function UpgradeButton() {
+export function UpgradeButton({ style }: { style?: ViewStyle }) {
   const { labels } = useLocalization();
-  return <Button label={labels.upgrade} onPress={() => router.navigate('/upgrade')} />;
+  return (
+    <Button label={labels.upgrade} onPress={() => router.navigate('/upgrade')} style={style} />
+  );
 }

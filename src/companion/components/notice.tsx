@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { CARD_RADIUS, createStylesHook } from '../theme';
 import { Icon } from './icon';
-import { WrappingRow } from './screen';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
+import { WrappingRow } from './wrapping-row';
 
 interface NoticeProps {
   title?: string;

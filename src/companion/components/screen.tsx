@@ -49,13 +49,6 @@ export function Screen({ children, footer }: PropsWithChildren<{ footer?: ReactN
   );
 }
 
-/** Children share one line while they fit, and wrap otherwise. */
-export function WrappingRow({ children }: PropsWithChildren) {
-  return <View style={useStyles().wrappingRow}>{children}</View>;
-}
-
-export const GROW_STYLE = { flexGrow: 1 };
-
 const useStyles = createStylesHook((colors) => ({
   sections: { gap: 20 },
   footer: {
@@ -65,5 +58,4 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
   },
   footerColumn: { gap: 8 },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 }));

@@ -94,8 +94,9 @@ export function ListCell({ isFirst, isLast, children }: PropsWithChildren<ListPo
 
 const useStyles = createStylesHook((colors) => ({
   header: { gap: 2, paddingHorizontal: 4, paddingBottom: 8 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  title: { flex: 1 },
+  // At the accessibility text sizes, the accessory wraps under the title.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  title: { flexGrow: 1, flexShrink: 1 },
   footer: { paddingHorizontal: 4, paddingTop: 8 },
   surface: {
     backgroundColor: colors.card,

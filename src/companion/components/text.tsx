@@ -35,6 +35,8 @@ export function Text({
     <NativeText
       accessibilityLanguage={language}
       lang={language}
+      // As in UIKit labels: no orphan on the last line, and no break inside a Korean word.
+      lineBreakStrategyIOS="standard"
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color] },

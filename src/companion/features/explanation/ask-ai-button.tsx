@@ -1,7 +1,7 @@
 import { createAiQuestion } from '../../../core/i18n/labels';
 import { useAppContext } from '../../app-context';
 import { Button } from '../../components/button';
-import { GROW_STYLE } from '../../components/screen';
+import { GROW_STYLE } from '../../components/wrapping-row';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { runWithRetry } from '../../store/run-with-retry';
 import { selectLanguage } from '../../store/selectors';

@@ -1,4 +1,5 @@
-import { Screen, WrappingRow } from '../../components/screen';
+import { Screen } from '../../components/screen';
+import { WrappingRow } from '../../components/wrapping-row';
 import { useLocalization } from '../../i18n/use-localization';
 import { InvalidLinkScreen } from '../link/invalid-link-screen';
 import { AskAiButton } from './ask-ai-button';

@@ -6,7 +6,7 @@ import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { useAnnouncement } from '../../components/use-announcement';
 import { UpgradeButton } from '../../components/navigation-buttons';
-import { GROW_STYLE } from '../../components/screen';
+import { GROW_STYLE } from '../../components/wrapping-row';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { reloadRecords } from '../../store/records-thunks';
@@ -67,11 +67,12 @@ export function SaveNotice({ session }: { session: ExplanationSession }) {
       title={labels.limitReached}
       message={t('common.usage', { used: save.phraseCount, limit: save.phraseLimit })}
     >
-      {!isOwned && <UpgradeButton />}
+      {!isOwned && <UpgradeButton style={GROW_STYLE} />}
       <Button
         variant="card"
         label={labels.deleteOldPhrases}
         onPress={() => router.dismissTo('/phrases')}
+        style={GROW_STYLE}
       />
     </Notice>
   );

@@ -3,10 +3,10 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import type { GrammarPointView, WordView } from '../../../core/explanation/view-model';
 import type { Language } from '../../../engine/language';
-import { WrappingRow } from '../../components/screen';
 import { Card, RowGroup, Section } from '../../components/section';
 import { Tag } from '../../components/tag';
 import { Text } from '../../components/text';
+import { WrappingRow } from '../../components/wrapping-row';
 import { useLocalization } from '../../i18n/use-localization';
 import { useTheme } from '../../theme';
 import { type SessionProps, useSessionState } from './use-session';

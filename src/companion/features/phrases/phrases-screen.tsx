@@ -74,7 +74,9 @@ export function PhrasesScreen() {
         title={query ? t('phrases.resultCount', { count: results.length }) : t('phrases.header')}
         usage={usage}
         header={!query && <LimitNotice {...usage} />}
-        caption={results.some(({ translation }) => translation) && machineLabel}
+        caption={
+          results.some(({ translation }) => translation) && machineLabel.replace('\n', ' · ')
+        }
         emptyState={emptyState}
       />
       {deletedPhrase && <UndoBar phrase={deletedPhrase} />}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/icon';
 import { Row } from '../../components/row';
@@ -18,7 +18,7 @@ function CollapsedSteps() {
   const { t } = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
-    <View style={{ gap: 12 }}>
+    <View style={styles.group}>
       <RowGroup>
         <Row
           icon="list"
@@ -55,7 +55,7 @@ export function SetupScreen() {
   return (
     <Screen>
       <StorageNotice />
-      <View style={{ gap: 12 }}>
+      <View style={styles.group}>
         <StatusRow status={status} />
         {!isDetected && <StepCards />}
       </View>
@@ -65,3 +65,5 @@ export function SetupScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ group: { gap: 12 } });

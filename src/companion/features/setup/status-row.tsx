@@ -5,6 +5,7 @@ import { Button } from '../../components/button';
 import { Icon } from '../../components/icon';
 import { Card } from '../../components/section';
 import { Text } from '../../components/text';
+import { GROW_STYLE } from '../../components/wrapping-row';
 import { useDateFormat } from '../../i18n/use-date-format';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -28,7 +29,7 @@ export function OpenSettingsButton({ variant }: { variant: 'filled' | 'tinted' }
       variant={variant}
       label={t('setup.openSettings')}
       onPress={() => dispatch(runWithRetry('openSettings', () => extensionStatus.openSettings()))}
-      style={{ flexGrow: 1 }}
+      style={GROW_STYLE}
     />
   );
 }

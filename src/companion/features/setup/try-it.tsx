@@ -11,9 +11,9 @@ import {
 } from '../../../engine/text/selection';
 import { Button } from '../../components/button';
 import { useAnnouncement } from '../../components/use-announcement';
-import { WrappingRow } from '../../components/screen';
 import { Card, Section } from '../../components/section';
 import { Text } from '../../components/text';
+import { WrappingRow } from '../../components/wrapping-row';
 import { useLocalization } from '../../i18n/use-localization';
 import {
   createStylesHook,
@@ -147,7 +147,7 @@ export function TryIt() {
 const useStyles = createStylesHook((colors) => ({
   input: { ...TEXT_VARIANTS.body, minHeight: 62, maxHeight: 190, padding: 0, color: colors.text },
   thaiInput: { ...TEXT_VARIANTS.thaiRow, fontFamily: THAI_FONT_FAMILY },
-  explainButton: { marginLeft: 'auto', minWidth: 104 },
+  explainButton: { marginLeft: 'auto' },
   samples: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingTop: 8 },
   sample: {
     flexGrow: 1,

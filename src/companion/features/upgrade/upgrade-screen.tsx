@@ -19,7 +19,7 @@ import { selectIsOwned } from '../../store/selectors';
 import { useTheme } from '../../theme';
 import { PurchaseControls } from './purchase-controls';
 
-/** Below this window height, a smaller icon leaves room for the benefits. */
+/** Below this window height, a smaller icon leaves room for the benefits above the buttons. */
 const SHORT_WINDOW_HEIGHT = 700;
 
 function useBenefits(): Topic[] {
@@ -50,7 +50,7 @@ export function UpgradeScreen() {
   const isOwned = useAppSelector(selectIsOwned);
   const [wasOwned] = useState(isOwned);
   const isNewlyOwned = isOwned && !wasOwned;
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isCompact = useWindowDimensions().height < SHORT_WINDOW_HEIGHT && !isOwned;
 
   useAnnouncement(isNewlyOwned && t('upgrade.unlocked'));
   useEffect(() => {
@@ -72,7 +72,7 @@ export function UpgradeScreen() {
       <Screen footer={footer}>
         <View style={styles.heading}>
           <View style={styles.icon}>
-            <AppIcon size={isShort ? 56 : 88} />
+            <AppIcon size={isCompact ? 56 : 88} />
             {isOwned && (
               <View style={[styles.badge, { backgroundColor: colors.success }]}>
                 <Icon name="check" color="textOnAccent" />
@@ -81,7 +81,7 @@ export function UpgradeScreen() {
           </View>
           <Text
             role="heading"
-            variant={isShort ? 'title' : 'largeTitle'}
+            variant={isCompact ? 'title' : 'largeTitle'}
             isCentered
             maxFontSizeMultiplier={1.8}
           >

@@ -3,11 +3,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import type { MeaningView, RelatedWordView, SenseView } from '../../../core/explanation/view-model';
 import { Icon } from '../../components/icon';
 import { Chevron, PressableRow } from '../../components/row';
-import { WrappingRow } from '../../components/screen';
 import { Card } from '../../components/section';
 import { Tag } from '../../components/tag';
 import { Text, type TextProps } from '../../components/text';
 import { ThaiButtonElement, UNGROUPED_PRESSABLE_PROPS } from '../../components/thai-button-element';
+import { WrappingRow } from '../../components/wrapping-row';
 import { useLocalization } from '../../i18n/use-localization';
 import { useAppSelector } from '../../store/hooks';
 import { selectLanguage } from '../../store/selectors';
@@ -20,7 +20,7 @@ interface EntryLinkProps {
 
 function Meaning({ meaning, variant }: { meaning: MeaningView; variant: TextProps['variant'] }) {
   return (
-    <View style={styles.meaning}>
+    <View style={styles.shrinkable}>
       <Text variant={variant} language={meaning.language}>
         {meaning.text}
       </Text>
@@ -42,7 +42,7 @@ export function Sense({ sense, openEntry }: { sense: SenseView } & EntryLinkProp
       {sense.isInContext && (
         <View style={styles.contextLabel}>
           <Icon name="checkCircle" size={15} color="success" />
-          <Text variant="footnote" color="success">
+          <Text variant="footnote" color="success" style={styles.shrinkable}>
             {labels.inThisSentence}
           </Text>
         </View>
@@ -112,9 +112,12 @@ export function PartRow({ part, openEntry }: { part: RelatedWordView } & EntryLi
 const styles = StyleSheet.create({
   sense: { gap: 6, paddingVertical: 14 },
   contextLabel: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  meaning: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1 },
   classifier: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    alignContent: 'center',
     alignItems: 'center',
     gap: 6,
     minHeight: MIN_TOUCH_SIZE,

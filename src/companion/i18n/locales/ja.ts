@@ -156,7 +156,7 @@ export const ja: typeof en = {
     priceLoading: '価格を読み込み中…',
     restore: '購入を復元',
     unlocked: 'ロック解除済み',
-    thanks: 'ありがとうございます。ずっとお使いいただけます。',
+    thanks: 'ありがとうございます。\nずっとお使いいただけます。',
     purchasing: '購入中…',
     restoring: '復元中…',
     pending: '承認待ちです。購入が承認されるとロックが解除されます。',
