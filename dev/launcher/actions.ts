@@ -19,7 +19,7 @@ const SAMPLE_PHRASES = [
   ['ร้านหนังสือปิดทุกวันจันทร์', '本屋は毎週月曜日が休みです。'],
 ] as const;
 /** Recent loanwords, which the dictionary lacks. */
-const SAMPLE_WORDS = ['ครอฟเฟิล', 'พิกเคิลบอล', 'ซาวโดวจ์', 'คอมบูชะ', 'ฟอคคาเซีย'];
+const SAMPLE_WORDS = ['ครอฟเฟิล', 'พิกเคิลบอล', 'ซาวโดวจ์', 'เพรทเซล', 'ฟอคคาเซีย'];
 
 const getStorage = () => createFakeStorage(localStorage);
 const getPastDate = (hours: number) => new Date(Date.now() - hours * HOUR_MS);
