@@ -94,7 +94,10 @@ class NameMerger {
     return run;
   }
 
-  /** In a run of a name's length, a sentence word that satisfies `isTolerated` does not end the name. */
+  /**
+   * In a run of a name's length, a sentence word that satisfies `isTolerated` does not end the name.
+   * It starts one only before an unknown word or a final name element, as บำรุง in บำรุงวงศ์.
+   */
   private findName(
     index: number,
     maxLength: number,
@@ -103,11 +106,12 @@ class NameMerger {
     const run = this.getRun(index, maxLength);
     const isShortRun = getLength(run) <= maxLength;
     const lastUnknownIndex = run.findLastIndex(({ entry }) => !entry);
+    const endsLikeName = lastUnknownIndex > 0 || this.isInClass(run.at(-1), '@name-element');
     const endIndex = run.findIndex((span, spanIndex) => {
       if (!span.entry || !this.isSentenceWord(span)) return false;
-      return (
-        !isShortRun || spanIndex === 0 || !(spanIndex < lastUnknownIndex || isTolerated(span.entry))
-      );
+      if (!isShortRun) return true;
+      if (spanIndex === 0) return !(endsLikeName && isTolerated(span.entry));
+      return spanIndex > lastUnknownIndex && !isTolerated(span.entry);
     });
     const name = endIndex === -1 ? run : run.slice(0, endIndex);
     return getLength(name) <= maxLength ? name : [];

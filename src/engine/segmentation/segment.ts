@@ -3,6 +3,7 @@ import type { Lexicon } from '../dictionary/lexicon';
 import { getLetterSymbol, WORD_EDGE } from '../dictionary/spelling-model';
 import { findPossibleBoundaries } from './boundaries';
 import { Lattice, type Segment } from './lattice';
+import { findStretchedWords } from './stretched-words';
 
 /** Costs are negative base-10 logarithms of probabilities, so the likeliest path is the cheapest. */
 const COSTS = {
@@ -17,6 +18,8 @@ const COSTS = {
   stretchedLetter: 2,
   /** มากก, where the extra letter more often starts the next word. */
   doubledLetter: 3.5,
+  /** ร้ออออน, where the letters may also belong to two words, as in รอออก. */
+  stretchedInnerLetter: 3.5,
 };
 /** Added to an unknown word for each headword that it would contain. The first row that fits applies. */
 const CONTAINED_WORD_COSTS = [
@@ -58,10 +61,12 @@ class RunSegmenter {
     // An abbreviation at the end of a run is often typed without its final dot.
     const lookupText = `${text}.`;
     const hasDot = text.includes('.');
+    const stretchedWords = findStretchedWords(text, this.lexicon);
     for (let index = 0; index < text.length; index++) {
       const isReachable = lattice.getCost(index) < Infinity;
       const matches = isReachable ? this.lexicon.findHeadwordsAt(lookupText, index) : [];
       for (const match of matches) this.addHeadword(index, match);
+      stretchedWords.get(index)?.forEach((match) => this.addStretchedWord(index, match));
       if (isReachable && hasDot) this.addUnknownAbbreviation(index);
       if (isSymbol(text[index])) {
         lattice.addSegment(index, index + 1, null, COSTS.symbol);
@@ -73,9 +78,18 @@ class RunSegmenter {
     return lattice.getCheapestPath();
   }
 
+  private getHeadwordCost(entryId: number): number {
+    return COSTS.headword - this.lexicon.getFrequency(entryId) / 2;
+  }
+
+  private addStretchedWord(start: number, { entryId, end }: HeadwordMatch): void {
+    const cost = this.getHeadwordCost(entryId) + COSTS.stretchedInnerLetter;
+    this.lattice.addSegment(start, end, entryId, cost);
+  }
+
   private addHeadword(start: number, { entryId, end }: HeadwordMatch): void {
     const { text, lattice } = this;
-    const cost = COSTS.headword - this.lexicon.getFrequency(entryId) / 2;
+    const cost = this.getHeadwordCost(entryId);
     if (end > text.length) {
       const isSingleLetter = start === text.length - 1;
       if (!isSingleLetter)
