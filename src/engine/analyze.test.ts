@@ -18,6 +18,8 @@ describe('segmentation', () => {
     ['a run of short everyday words', 'โรยงาบนขนม', 'โรย·งา·บน·ขนม'],
     ['a compound as one word where it is one', 'เขียนที่อยู่', 'เขียน·ที่อยู่'],
     ['the same letters as two words in a clause', 'ขอโทษที่มาสาย', 'ขอโทษ·ที่·มา·สาย'],
+    ['a misspelling as its standard word', 'เขาเปนครู', 'เขา·เป็น·ครู'],
+    ['slang as a word of its own', 'หนังมันส์', 'หนัง·มันส์'],
     ['mistyped text like clean text', 'เเมว\u200Bท\u0E48\u0E35รัก', 'แมว·ที่รัก'],
     ['a stretched letter as its word', 'อร่อยมากกกกก', 'อร่อย·มาก'],
     ['a stretched letter before a word that starts with it', 'ชอบมากกกกินอีก', 'ชอบ·มาก·กิน·อีก'],
@@ -37,6 +39,7 @@ describe('segmentation', () => {
 describe('names', () => {
   test.each([
     ['นายสมชาย ใจดี ไปตลาด', ['สมชาย', 'ใจดี']],
+    ['นายมานะ รักษาวงศ์ กล่าว', ['มานะ', 'รักษาวงศ์']],
     ['น.ส.น้ำฝนเป็นครู', ['น้ำฝน']],
     ['นายกฤษณะชัย กล่าวว่า', ['กฤษณะชัย']],
     ['ดร. ธีรวัฒน์ ทองมณี อธิบดี', ['ธีรวัฒน์', 'ทองมณี']],

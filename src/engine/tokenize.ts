@@ -1,9 +1,22 @@
+import type { Entry } from './dictionary/entry';
 import type { Lexicon } from './dictionary/lexicon';
 import { convertToArabicDigits } from './readings/numbers';
 import { findSpans } from './segmentation/find-spans';
 import { mergeNames, NAME_SENSE_KEY } from './segmentation/names';
 import { normalizeText } from './text/normalize';
 import type { Token } from './token';
+
+/**
+ * A misspelling that sounds like its standard form, such as เปน, is that word with all its senses
+ * and rules. Slang, an abbreviation and a sense with a key of its own keep their entry.
+ */
+function resolveSpelling(entry: Entry, lexicon: Lexicon): Entry {
+  const { ipa, key, register, standardForm } = entry.senses[0];
+  if (!standardForm || key || entry.senses.length > 1) return entry;
+  if (register === 'slang' || register === 'vulgar' || /[.ฯ]$/.test(entry.thai)) return entry;
+  const standardEntry = lexicon.findEntry(standardForm);
+  return standardEntry?.senses[0].ipa === ipa ? standardEntry : entry;
+}
 
 /** Splits `typedText` into tokens. Each word has its first sense, and no token has a reading yet. */
 export function tokenize(typedText: string, lexicon: Lexicon): Token[] {
@@ -13,7 +26,9 @@ export function tokenize(typedText: string, lexicon: Lexicon): Token[] {
   }
   const spans = findSpans(text, lexicon);
   mergeNames(spans, text, lexicon);
-  return spans.map(({ kind, start, end, entry }) => {
+  return spans.map((span) => {
+    const { kind, start, end } = span;
+    const entry = span.entry && kind === 'word' ? resolveSpelling(span.entry, lexicon) : span.entry;
     const spelling = entry?.thai ?? text.slice(start, end);
     const nameSenseIndex =
       kind === 'name' && entry?.senses.findIndex(({ key }) => key === NAME_SENSE_KEY);

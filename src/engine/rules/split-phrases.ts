@@ -5,7 +5,13 @@ import { getSense, type Token } from '../token';
 /** The key of a sense in which a compound is only a sequence of its parts, as ที่มา in "who came". */
 const PHRASE_SENSE_KEY = 'phrase';
 
-export const isPhrase = (token: Token) => getSense(token)?.key === PHRASE_SENSE_KEY;
+/** A misspelled phrase stays whole, because its parts do not line up with the typed letters. */
+export function isPhrase(token: Token): boolean {
+  return (
+    getSense(token)?.key === PHRASE_SENSE_KEY &&
+    normalizeText(token.surface).text.startsWith(token.word)
+  );
+}
 
 function splitToken(token: Token, parts: string[], lexicon: Lexicon): Token[] {
   const { typedOffsets } = normalizeText(token.surface);

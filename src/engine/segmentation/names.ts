@@ -118,7 +118,11 @@ class NameMerger {
   }
 
   private findGivenName(index: number): Span[] {
-    return this.findName(index, MAX_GIVEN_NAME_LENGTH, isNoun);
+    // The segmenter prefers common words, as in มา|นะ, to the rare headword that they spell.
+    const run = this.getRun(index, MAX_GIVEN_NAME_LENGTH);
+    const entry = this.lexicon.findEntry(this.text.slice(run[0]?.start ?? 0, run.at(-1)?.end ?? 0));
+    const isRareHeadword = run.length > 1 && entry && entry.frequency <= MAX_RARE_FREQUENCY;
+    return isRareHeadword ? run : this.findName(index, MAX_GIVEN_NAME_LENGTH, isNoun);
   }
 
   /** After a given name and a space, a short run is far more often a surname than a clause. */
