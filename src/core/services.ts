@@ -7,7 +7,7 @@ export interface RecordWrite {
   value: string | null;
 }
 
-export interface RecordSnapshot {
+interface RecordSnapshot {
   /** 0 in a new store. */
   revision: number;
   /** One value for each requested key, in the same order. Null for an absent record. */

@@ -1,7 +1,7 @@
 import { type Language, LANGUAGES } from '../engine/language';
 
 /** The language code of an ML Kit model. English is built in, so it has none. */
-export type TranslationModel = 'th' | Exclude<Language, 'en'>;
+type TranslationModel = 'th' | Exclude<Language, 'en'>;
 
 /**
  * The models that explanations in `language` require, in download order. A language other than

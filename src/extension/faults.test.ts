@@ -51,7 +51,11 @@ async function runPanel(backgroundFaults, handlerFaults) {
     (request) => routeMessage(request, createTab()),
     backgroundFaults,
   );
-  const model = new PanelModel(SELECTION, createBackgroundClient(sendMessage), {});
+  const model = new PanelModel(
+    { selection: SELECTION, operationId: '1' },
+    createBackgroundClient(sendMessage),
+    {},
+  );
   for (const runStep of [
     () => model.load(),
     () => model.session.savePhrase(),

@@ -39,7 +39,7 @@ export const NATIVE_PROTOCOL = {
 
 type NativeProtocol = typeof NATIVE_PROTOCOL;
 
-export type NativeRequestType = keyof NativeProtocol;
+type NativeRequestType = keyof NativeProtocol;
 
 export type NativeRequest<Type extends NativeRequestType = NativeRequestType> = {
   [Key in Type]: { type: Key } & v.InferOutput<NativeProtocol[Key]['request']>;

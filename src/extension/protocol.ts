@@ -4,11 +4,11 @@ import type { TranslationResult } from '../core/explanation/backend';
 import type { ExplanationView, WordDetailView } from '../core/explanation/view-model';
 import { type SaveResult, selectionTextSchema } from '../core/records/phrases';
 import { languageSchema } from '../core/records/schemas';
-import type { Selection } from '../engine/text/selection';
 
 // The content script imports only this file's types, which keeps valibot out of every page.
 
 const selectionSchema = v.object({ text: selectionTextSchema, isShortened: v.boolean() });
+const lookupSchema = v.object({ selection: selectionSchema, operationId: v.string() });
 const indexSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 const translationEntries = {
   thai: selectionTextSchema,
@@ -19,9 +19,9 @@ const translationEntries = {
 /** The payload of each request from a content script. Every request is safe to repeat. */
 export const PAYLOAD_SCHEMAS = {
   writeHeartbeat: v.null(),
-  /** Loads the dictionary and refreshes the settings while the button shows. */
+  /** Loads the dictionary and refreshes the settings before the tap, and on a return to the page. */
   preloadDictionary: v.null(),
-  forwardSelection: selectionSchema,
+  forwardSelection: lookupSchema,
   explainSelection: selectionSchema,
   describeWord: v.union([
     v.object({ selection: selectionSchema, tokenIndex: indexSchema }),
@@ -29,7 +29,7 @@ export const PAYLOAD_SCHEMAS = {
   ]),
   translateText: v.object({ text: v.string(), from: v.picklist(['th', 'ja']), to: languageSchema }),
   downloadModel: languageSchema,
-  recordLookup: v.object({ selection: selectionSchema, operationId: v.string() }),
+  recordLookup: lookupSchema,
   savePhrase: v.object({ id: v.string(), ...translationEntries }),
   fillTranslation: v.object(translationEntries),
   createAskUrl: v.object({ text: selectionTextSchema, language: languageSchema }),
@@ -65,6 +65,9 @@ export interface Request<Type extends RequestType = RequestType> {
 
 export type Reply = { isOk: true; result: unknown } | { isOk: false; error: string };
 
+/** One tap on the button. Its unknown words count once, however often it is delivered. */
+export type SelectionLookup = v.InferOutput<typeof lookupSchema>;
+
 /** From the background page to content scripts, which acknowledge it with `true`. */
 export type TabMessage =
-  { type: 'openPanel'; selection: Selection } | { type: 'reloadExplanation' };
+  { type: 'openPanel'; lookup: SelectionLookup } | { type: 'reloadExplanation' };

@@ -3,7 +3,7 @@ import { ja } from '../../src/core/i18n/explanation/ja';
 import { saveReadyLanguages } from '../../src/core/records/ready-languages';
 import { updateSettings } from '../../src/core/records/settings';
 import { fillPhrases, saveText } from '../support/records';
-import { getControl, PANEL } from './support/reader-page';
+import { createQuery, getControl, PANEL } from './support/reader-page';
 import { setUpBrowser } from './support/set-up-browser';
 import { waitUntil } from './support/wait-until';
 
@@ -82,6 +82,16 @@ describe('translation', () => {
   test('a missing model links to Setup', async () => {
     const reader = await browser.explainText(TEXT);
     expect(await reader.tapAppLink('openApp')).toBe('thaireader://setup');
+  });
+
+  test('the attribution links to Google Translate, without a referrer', async () => {
+    browser.handler.installModel('ja');
+    const reader = await browser.explainText(TEXT);
+    await reader.waitForBox('a', 'powered by Google Translate');
+    const links = `${createQuery('a')}.map(({ href, rel, target }) => ({ href, rel, target }))`;
+    expect(await reader.evaluate(links)).toEqual([
+      { href: 'https://translate.google.com/', rel: 'noreferrer', target: '_blank' },
+    ]);
   });
 
   test('Retry translates after a failure', async () => {

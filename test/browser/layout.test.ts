@@ -71,6 +71,32 @@ test.each([
   expect(await reader.waitForBox('.chip')).toEqual(expectedBox);
 });
 
+test('the chips fill a last row that is nearly full', async () => {
+  const reader = await browser.explainText('แมว '.repeat(4));
+  const rightEdges = `${createQuery('.chips, .chip:last-child')}.map((item) => item.getBoundingClientRect().right)`;
+  const [rowRight, chipRight] = await reader.evaluate(rightEdges);
+  expect(chipRight).toBeCloseTo(rowRight, 0);
+});
+
+test('the header stops naming the translation once it has scrolled away', async () => {
+  const reader = await browser.explainText(LONG_TEXT);
+  await reader.evaluate(`${createQuery('.page')}[0].scrollTop = 400`);
+  await reader.waitForBox('.title span', 'Explanation');
+  expect(await reader.evaluate(`${createQuery('.title')}[0].innerText`)).toBe('Explanation');
+});
+
+test("in landscape a word's first meaning shows without scrolling", async () => {
+  const reader = await explainAtSize('แมว', 852, 340);
+  await reader.tap('.chip');
+  const { bottom } = await reader.waitForBox('.sense-heading');
+  expect(bottom).toBeLessThan((await reader.waitForBox('.footer')).top);
+});
+
+test('a lone chip keeps its own width', async () => {
+  const reader = await browser.explainText('แมว');
+  expect((await reader.waitForBox('.chip')).width).toBeLessThan(100);
+});
+
 test('a long selection gets all its chips', async () => {
   const reader = await browser.explainText(`${'แมว '.repeat(100)}หมา`);
   await reader.waitForBox('.chip', 'หมา');

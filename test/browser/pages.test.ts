@@ -116,6 +116,25 @@ describe('frames', () => {
     expect(await Promise.all(overlayCounts)).toEqual([1, 0, 0]);
   });
 
+  test('a lookup counts once when the replies to the frame are lost', async () => {
+    const reader = await browser.openPage(
+      '<iframe name="child" srcdoc="<span id=text>เกล็อฟซ์</span>"></iframe>',
+    );
+    const frame = await reader.openFrame('child');
+    await frame.evaluate(`{
+      const sendMessage = chrome.runtime.sendMessage;
+      chrome.runtime.sendMessage = async (request) => {
+        const reply = await sendMessage(request);
+        if (request.type === 'recordLookup') globalThis.isRecorded = true;
+        return request.type === 'forwardSelection' ? undefined : reply;
+      };
+    }`);
+    await frame.select('#text');
+    await frame.tap(BUTTON);
+    await waitUntil("the frame's own history write", () => frame.evaluate('globalThis.isRecorded'));
+    expect((await browser.handler.loadRecords()).unknownWords).toMatchObject([{ count: 1 }]);
+  });
+
   test('the button leaves a frame that loses the focus', async () => {
     const reader = await browser.openPage(
       `<p id="text">แมว</p><iframe name="child" srcdoc="${FRAME_BODY}"></iframe>`,

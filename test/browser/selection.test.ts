@@ -19,6 +19,18 @@ test('a page without a Thai selection gets no element', async () => {
   expect(await reader.page.locator('html > *, body > *').count()).toBe(4);
 });
 
+test('closing the panel leaves no element, highlight or style sheet', async () => {
+  const reader = await browser.explainText('แมว');
+  await reader.tap(getControl('close'));
+  await reader.waitForRemoval(PANEL);
+  const counts = await reader.page.evaluate(() => [
+    document.querySelectorAll('[data-thai-reader]').length,
+    CSS.highlights.size,
+    document.adoptedStyleSheets.length,
+  ]);
+  expect(counts).toEqual([0, 0, 0]);
+});
+
 test('a tap that clears the selection still explains it', async () => {
   const reader = await browser.openText('ร้านกาแฟ');
   await reader.select('#text');
@@ -99,6 +111,29 @@ test('a long selection is shortened between clusters, with a note', async () => 
   await reader.select('#text');
   expect(await saveSelection(reader)).toBe(prefix);
   expect(await reader.getTexts('.note')).toEqual(['Selection shortened to 500 characters']);
+});
+
+test('a 5 MB selection in one text node is highlighted only as far as it is explained', async () => {
+  // Preformatted Latin lines, because Chromium itself is slow to wrap this much mixed text.
+  const reader = await browser.openPage(
+    `<pre id="text">แมว ${`${'a'.repeat(5000)}\n`.repeat(1000)}</pre>`,
+  );
+  await reader.explain('#text');
+  const length = await reader.evaluate(`[...CSS.highlights.get('thai-reader')].join('').length`);
+  expect(length).toBeLessThan(510);
+});
+
+test('a shortened selection keeps its button when its start is off screen', async () => {
+  const reader = await browser.openPage(`<div id="text">${'<p>ฉันชอบแมว</p>'.repeat(400)}</div>`);
+  await reader.page.evaluate(() => scrollTo(0, document.body.scrollHeight));
+  await reader.select('#text');
+  await reader.explain();
+  expect((await reader.getWords())[0]).toBe('ฉัน');
+});
+
+test('collapsed whitespace does not count towards the limit', async () => {
+  const reader = await browser.explainText(`แมว${' '.repeat(2000)}หมา`);
+  expect(await reader.getWords()).toEqual(['แมว', 'หมา']);
 });
 
 test('a new selection replaces the explanation', async () => {

@@ -7,7 +7,7 @@ import { getOrCreateLinkKey } from '../records/link-key';
 import { selectionTextSchema } from '../records/phrases';
 import type { RecordStorage } from '../services';
 
-export const LINK_LIFETIME_MS = 2 * 60 * 1000;
+const LINK_LIFETIME_MS = 2 * 60 * 1000;
 const MAX_DATA_LENGTH = 8000;
 
 const payloadSchema = v.variant('type', [

@@ -35,7 +35,7 @@ export interface ExplanationBackend {
 
 type Translator = Pick<TranslationService, 'isModelDownloaded' | 'translate'>;
 
-export interface BackendDependencies {
+interface BackendDependencies {
   storage: RecordStorage;
   translation: Translator;
   clock: Clock;

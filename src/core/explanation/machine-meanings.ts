@@ -1,7 +1,7 @@
 import { createMeaningView } from './meaning-view';
 import type { ExplanationView, MeaningView, RelatedWordView, WordDetailView } from './view-model';
 
-export type MeaningMapper = (meaning: MeaningView) => MeaningView;
+type MeaningMapper = (meaning: MeaningView) => MeaningView;
 
 export function mapViewMeanings(view: ExplanationView, mapMeaning: MeaningMapper): ExplanationView {
   const items = view.items.map((item) =>

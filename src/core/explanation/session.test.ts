@@ -144,6 +144,16 @@ describe('saving', () => {
   });
 });
 
+test('a word that arrives after closeWord stays closed', async () => {
+  const session = await loadSession();
+  const { selection } = session.getState().view;
+  await session.openWord({ selection, tokenIndex: 0 });
+  const pendingWord = session.openWord({ selection, tokenIndex: 1 });
+  session.closeWord();
+  await pendingWord;
+  expect(session.getState().details).toEqual([]);
+});
+
 test('closeWord returns to the previous detail', async () => {
   const session = await loadSession();
   const { selection } = session.getState().view;

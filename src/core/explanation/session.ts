@@ -18,7 +18,7 @@ import type {
   WordReference,
 } from './view-model';
 
-export type TranslationState =
+type TranslationState =
   | { status: 'loading' | 'modelMissing' | 'failed' }
   | { status: 'ok'; text: string; language: Language };
 
@@ -40,6 +40,8 @@ export interface SessionOptions {
   selection: Selection;
   /** True for a new selection or Try it submission, whose unknown words count once. */
   isNewLookup: boolean;
+  /** Sessions that share this id count their unknown words once. The default is a new id. */
+  operationId?: string;
   /** The translation of a saved phrase that is being reopened. Its text may be empty. */
   savedTranslation?: { text: string; language: Language };
 }
@@ -55,18 +57,21 @@ export class ExplanationSession {
     hasHistoryFailed: false,
   };
   private readonly listeners = new Set<() => void>();
-  private readonly operationId = createUuid();
+  private readonly operationId: string;
   private readonly phraseId = createUuid();
   private readonly machineMeanings = new Map<string, string>();
   private isLookupPending: boolean;
   private isSaved: boolean;
   /** Incremented by each load and by `close`, so that late replies are dropped. */
   private generation = 0;
+  /** Incremented by `openWord` and `closeWord`, so that only the latest of them takes effect. */
+  private navigationCount = 0;
 
   constructor(
     private readonly backend: ExplanationBackend,
     private readonly options: SessionOptions,
   ) {
+    this.operationId = options.operationId ?? createUuid();
     this.isLookupPending = options.isNewLookup;
     this.isSaved = options.savedTranslation !== undefined;
   }
@@ -115,17 +120,23 @@ export class ExplanationSession {
     if (!isTranslated) await this.fillSavedTranslation();
   }
 
+  /** For when phrases may have been deleted, or the upgrade bought, since the refused save. */
+  clearLimitResult(): void {
+    if (this.state.save.status === 'limitReached') this.update({ save: { status: 'idle' } });
+  }
+
   async openWord(reference: WordReference): Promise<void> {
     const { generation } = this;
-    const parentDetails = this.state.details;
+    const navigationCount = ++this.navigationCount;
     const detail = await this.backend.describeWord(reference).catch(() => null);
-    if (generation !== this.generation) return;
+    if (generation !== this.generation || navigationCount !== this.navigationCount) return;
     if (!detail) return this.update({ hasLoadFailed: true });
-    this.update({ hasLoadFailed: false, details: [...parentDetails, detail] });
+    this.update({ hasLoadFailed: false, details: [...this.state.details, detail] });
     if (this.state.translation.status === 'ok') await this.translateMeanings(generation);
   }
 
   closeWord(): void {
+    this.navigationCount++;
     this.update({ details: this.state.details.slice(0, -1) });
   }
 

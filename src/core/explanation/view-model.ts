@@ -49,7 +49,7 @@ export interface WordView {
 }
 
 /** Punctuation or non-Thai text, shown between the chips. */
-export interface InlineTextView {
+interface InlineTextView {
   kind: 'text';
   text: string;
 }

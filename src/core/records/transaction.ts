@@ -18,7 +18,7 @@ const MAX_RETRY_DELAY_MS = 50;
  * A pure function from a snapshot to writes. It must be idempotent: a commit can succeed while
  * its reply is lost, and the transaction then runs again on a snapshot that holds its own writes.
  */
-export type Transaction<Result> = (snapshot: Snapshot) => { writes: RecordWrite[]; result: Result };
+type Transaction<Result> = (snapshot: Snapshot) => { writes: RecordWrite[]; result: Result };
 
 async function commitWrites(storage: RecordStorage, snapshot: Snapshot, writes: RecordWrite[]) {
   if (writes.length === 0) return true;

@@ -28,7 +28,7 @@ export const unknownWordHistoryRecord: RecordDefinition<v.InferOutput<typeof his
 };
 
 /** The unknown words of one selection. */
-export interface Lookup {
+interface Lookup {
   /** The same on every retry of this lookup. */
   operationId: string;
   words: string[];

@@ -2,7 +2,7 @@ import { writeHeartbeat } from '../../core/records/heartbeat';
 import type { RecordStorage } from '../../core/services';
 import type { BackgroundServices } from './services';
 
-export const HEARTBEAT_INTERVAL_MS = 5 * 60 * 1000;
+const HEARTBEAT_INTERVAL_MS = 5 * 60 * 1000;
 const HEARTBEAT_TIME_KEY = 'heartbeatTime';
 
 /**

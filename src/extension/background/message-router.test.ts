@@ -60,9 +60,18 @@ test('an explanation uses the copied settings while the handler is silent', asyn
   expect((await sendRequest('explainSelection', SELECTION)).result.language).toBe('en');
 });
 
+test('changed settings reach an open panel when extension storage is full', async () => {
+  await updateSettings(storage, { explanationLang: 'en' });
+  services.extensionStorage.setValue = () => Promise.reject(new Error('quota exceeded'));
+  const tab = createTab({ sendToAllFrames: jest.fn() });
+  await sendRequest('preloadDictionary', null, tab);
+  expect(tab.sendToAllFrames).toHaveBeenCalledWith({ type: 'reloadExplanation' });
+});
+
 test('a frame keeps its selection when the top frame has no content script', async () => {
   const tab = createTab({ sendToTopFrame: () => Promise.reject(new Error('no receiver')) });
-  expect(await sendRequest('forwardSelection', SELECTION, tab)).toEqual({
+  const lookup = { selection: SELECTION, operationId: '1' };
+  expect(await sendRequest('forwardSelection', lookup, tab)).toEqual({
     isOk: true,
     result: false,
   });

@@ -13,7 +13,7 @@ import { createSettingsCache } from './settings-cache';
 /** Explained and discarded while the button shows, so that the tap finds the engine compiled. */
 const WARM_UP_SELECTION = { text: 'วันนี้เขาไม่ได้ไปทำงานที่กรุงเทพฯ', isShortened: false };
 
-export type RequestHandlers = {
+type RequestHandlers = {
   [Type in RequestType]: (payload: Payload<Type>, tab: SenderTab) => Promise<Results[Type]>;
 };
 
@@ -55,8 +55,8 @@ export function createRequestHandlers(services: BackgroundServices): RequestHand
       ]);
     },
 
-    async forwardSelection(selection, tab) {
-      const reply = await tab.sendToTopFrame({ type: 'openPanel', selection }).catch(() => false);
+    async forwardSelection(lookup, tab) {
+      const reply = await tab.sendToTopFrame({ type: 'openPanel', lookup }).catch(() => false);
       return reply === true;
     },
 

@@ -27,7 +27,8 @@ export function createSettingsCache(storage: RecordStorage, extensionStorage: Ex
     const settings = await readEffectiveSettings(storage);
     if (JSON.stringify(settings) === JSON.stringify(await getSettings())) return false;
     cachedSettings = Promise.resolve(settings);
-    await extensionStorage.setValue(SETTINGS_KEY, settings);
+    // Without the copy, the next background page repeats this refresh.
+    await extensionStorage.setValue(SETTINGS_KEY, settings).catch(() => {});
     return true;
   }
 

@@ -3,6 +3,7 @@ import type { TranslationResult } from '../../core/explanation/backend';
 import { ExplanationSession, type ExplanationState } from '../../core/explanation/session';
 import type { TranslationRequest, WordReference } from '../../core/explanation/view-model';
 import type { Selection } from '../../engine/text/selection';
+import type { SelectionLookup } from '../protocol';
 import type { SendRequest } from './background-client';
 import type { ContentServices } from './services';
 
@@ -18,6 +19,7 @@ export type PanelState = ExplanationState & ExtensionState;
 
 /** An explanation session over messages, with the state that only the extension has. */
 export class PanelModel {
+  readonly selection: Selection;
   readonly session: ExplanationSession;
   private state: ExtensionState = { modelDownload: 'idle', linkFailure: null, canSpeak: false };
   private listener: (() => void) | null = null;
@@ -25,10 +27,11 @@ export class PanelModel {
   private isClosed = false;
 
   constructor(
-    readonly selection: Selection,
+    { selection, operationId }: SelectionLookup,
     private readonly sendRequest: SendRequest,
     private readonly services: Pick<ContentServices, 'openUrl' | 'speech'>,
   ) {
+    this.selection = selection;
     this.session = new ExplanationSession(
       {
         explainSelection: (payload) => sendRequest('explainSelection', payload),
@@ -38,7 +41,7 @@ export class PanelModel {
         savePhrase: (payload) => sendRequest('savePhrase', payload),
         fillTranslation: (payload) => sendRequest('fillTranslation', payload),
       },
-      { selection, isNewLookup: true },
+      { selection, isNewLookup: true, operationId },
     );
     this.session.subscribe(() => this.listener?.());
   }
@@ -55,6 +58,12 @@ export class PanelModel {
     this.requestedWord = null;
     this.update({ modelDownload: 'idle' });
     return this.session.load();
+  }
+
+  /** Drops the messages that sent the user to the app, where their cause may have been removed. */
+  resume(): void {
+    this.session.clearLimitResult();
+    if (this.session.getState().translation.status === 'modelMissing') void this.load();
   }
 
   close(): void {

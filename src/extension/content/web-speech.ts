@@ -10,8 +10,9 @@ const findThaiVoice = () =>
 /** The voice list is empty until the browser has loaded it. */
 function waitForVoices(): Promise<unknown> {
   return new Promise((resolve) => {
-    speechSynthesis.addEventListener('voiceschanged', resolve, { once: true });
-    setTimeout(resolve, VOICE_LIST_TIMEOUT_MS);
+    const signal = AbortSignal.timeout(VOICE_LIST_TIMEOUT_MS);
+    signal.addEventListener('abort', resolve);
+    speechSynthesis.addEventListener('voiceschanged', resolve, { signal });
   });
 }
 

@@ -55,6 +55,7 @@ export class ReaderPage {
       contextId,
       awaitPromise: true,
       returnByValue: true,
+      includeCommandLineAPI: true,
     });
     if (exceptionDetails) throw new Error(exceptionDetails.exception?.description);
     return result.value;
@@ -136,6 +137,13 @@ export class ReaderPage {
     await this.tap(BUTTON);
     await this.waitForRemoval(BUTTON);
     await this.waitForBox('.chip');
+  }
+
+  /** Playwright keeps every page visible, so this calls the content script's listener directly. */
+  async returnToPage(): Promise<void> {
+    await this.evaluate(
+      'getEventListeners(document).visibilitychange[0].listener({ isTrusted: true })',
+    );
   }
 
   /** Taps a control that opens the app, and returns the URL that the page would navigate to. */

@@ -3,7 +3,7 @@ export type Child = Node | string | null | false | undefined;
 
 type Attributes = Record<string, string | null | undefined>;
 
-export const isPresent = (child: Child): child is Node | string => Boolean(child);
+const isPresent = (child: Child): child is Node | string => Boolean(child);
 
 export function setAttributes(element: Element, attributes: Attributes): void {
   for (const [name, value] of Object.entries(attributes)) {

@@ -60,7 +60,7 @@ export function placeButton(selection: Box, button: Size, viewport: Size) {
   };
 }
 
-export type PanelPlacement = { maxHeight: number } & (
+type PanelPlacement = { maxHeight: number } & (
   | { kind: 'sheet' }
   | { kind: 'popover'; left: number; width: number; edge: 'top' | 'bottom'; offset: number }
 );

@@ -25,6 +25,10 @@ export class SelectionButton {
 
   constructor(private readonly options: SelectionButtonOptions) {}
 
+  isShown(): boolean {
+    return this.shown !== null;
+  }
+
   observeSelection(): void {
     // Capturing at the window runs ahead of page handlers that stop propagation.
     window.addEventListener('selectionchange', () => this.update(), true);
@@ -47,7 +51,7 @@ export class SelectionButton {
   }
 
   private show(source: PageSelection): void {
-    const wasShown = this.shown !== null;
+    const wasShown = this.isShown();
     this.hide();
     const button = this.createButton();
     const overlay = new Overlay('button', source.element, button);
@@ -83,7 +87,10 @@ export class SelectionButton {
     if (!this.shown) return;
     const { overlay, button, source } = this.shown;
     const viewport = overlay.getSize();
-    const selectionBox = getVisibleBox(overlay.convertRects(getSelectionRects(source)), viewport);
+    const visibleBox = getVisibleBox(overlay.convertRects(getSelectionRects(source)), viewport);
+    // Only the start of a shortened selection has rectangles, and the rest may fill the screen.
+    const viewportBox = { left: 0, top: 0, right: viewport.width, bottom: viewport.height };
+    const selectionBox = visibleBox ?? (source.selection.isShortened ? viewportBox : null);
     button.hidden = !selectionBox;
     if (!selectionBox) return;
     const buttonSize = { width: button.offsetWidth, height: button.offsetHeight };

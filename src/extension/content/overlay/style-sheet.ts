@@ -1,5 +1,6 @@
 import { type Theme, THEMES } from '../../../core/theme';
 import contentCss from '../panel/content.css';
+import landscapeCss from '../panel/landscape.css';
 import panelCss from '../panel/panel.css';
 import overlayCss from './overlay.css';
 
@@ -19,7 +20,7 @@ export function getStyleSheet(): CSSStyleSheet {
     const darkRule = `@media (prefers-color-scheme:dark){${createThemeRule(THEMES.dark)}}`;
     styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(
-      createThemeRule(THEMES.light) + darkRule + overlayCss + panelCss + contentCss,
+      createThemeRule(THEMES.light) + darkRule + overlayCss + panelCss + contentCss + landscapeCss,
     );
   }
   return styleSheet;

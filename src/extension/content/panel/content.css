@@ -32,6 +32,12 @@ ul {
   font-weight: 600;
 }
 
+.meaning small {
+  color: var(--secondaryText);
+  font-size: 0.8em;
+  font-weight: 400;
+}
+
 .tag {
   padding: 2px 8px;
   border-radius: 8px;
@@ -49,26 +55,6 @@ ul {
 .translation {
   --text-height: calc(var(--line-count) * 1.5em);
   display: grid;
-}
-
-/* A phone in landscape: lines are twice as long, and height is scarce. */
-@container (min-width: 560px) and (max-height: 480px) {
-  .translation {
-    --text-height: calc(var(--wide-line-count) * 1.5em);
-    padding-block: 8px;
-  }
-
-  .header {
-    padding-block: 2px 0;
-  }
-
-  .footer {
-    padding-block: 4px max(4px, env(safe-area-inset-bottom));
-  }
-
-  .command {
-    min-height: 44px;
-  }
 }
 
 .translation > * {
@@ -114,6 +100,23 @@ ul {
   font-size: 0.65em;
 }
 
+.attribution a {
+  position: relative;
+  color: var(--accent);
+  text-decoration: none;
+}
+
+.attribution a:active {
+  opacity: 0.6;
+}
+
+/* Extends the touch target downwards, clear of Show all. */
+.attribution a::after {
+  content: '';
+  position: absolute;
+  inset: 0 -8px -29px;
+}
+
 .word-page > .attribution {
   margin: 10px 4px 0;
 }
@@ -123,11 +126,11 @@ ul {
   flex-wrap: wrap;
   align-content: center;
   align-items: center;
-  gap: 4px 10px;
+  gap: 7px 10px;
 }
 
 .translation-status > p {
-  flex: 1 7em;
+  flex: 1 11em;
   color: var(--secondaryText);
   font-size: 0.83em;
 }
@@ -138,11 +141,10 @@ ul {
   gap: 6px;
 }
 
-/* Takes the free space of the last row, whose chips then keep their own width. */
+/* Takes the free space of a short last row. After a fuller one it wraps, and the chips grow. */
 .chips::after {
   content: '';
-  flex: 99;
-  margin-left: -6px;
+  flex: 99 30%;
 }
 
 .chip,
@@ -171,7 +173,7 @@ ul {
 }
 
 .chip .meaning {
-  max-width: 11em;
+  max-width: 12.5em;
   margin: 3px 0 1px;
 }
 
@@ -180,7 +182,7 @@ ul {
 }
 
 .skeleton {
-  width: 30%;
+  width: 25%;
   height: 6.8em;
   opacity: 0.6;
 }
@@ -196,7 +198,6 @@ ul {
 }
 
 h4,
-.sense-heading,
 .field {
   display: flex;
   flex-wrap: wrap;
@@ -271,11 +272,17 @@ h4 {
   padding: 13px 0;
 }
 
+.sense-heading > * {
+  margin-right: 8px;
+}
+
 .sense .meaning {
   font-size: 0.94em;
 }
 
 .sense .tag {
+  display: inline-block;
+  vertical-align: 1px;
   font-size: 0.71em;
 }
 

@@ -1,4 +1,3 @@
-import type { ExplanationView } from '../../../core/explanation/view-model';
 import { createElement, createRegion } from '../overlay/dom';
 import type { PanelState } from '../panel-model';
 import { createNotices } from './notices';
@@ -12,15 +11,11 @@ import {
 } from './translation-card';
 import { createWordContent } from './word-page';
 
-/** About one screenful. Laying out every chip of a long selection takes several frames. */
-const FIRST_PAINT_ITEM_COUNT = 16;
+/** Less of the translation card than this is only its padding. */
+const MIN_VISIBLE_RATIO = 0.05;
 
 /** Builds the panel's elements. `render` rebuilds only the regions whose state changed. */
-export function createPanelView(
-  context: PanelContext,
-  onClose: () => void,
-  requestRender: () => void,
-) {
+export function createPanelView(context: PanelContext, onClose: () => void) {
   const { model, getLabel } = context;
   const header = createElement('div', 'header');
   const translationCard = createTranslationCard(context);
@@ -50,26 +45,22 @@ export function createPanelView(
     footer,
   );
 
+  // "Reference translation" would mislabel the dictionary data once the card is out of view.
+  new IntersectionObserver(
+    (entries) =>
+      header.classList.toggle(
+        'translation-hidden',
+        entries.at(-1)!.intersectionRatio < MIN_VISIBLE_RATIO,
+      ),
+    { root: sentencePage, threshold: MIN_VISIBLE_RATIO },
+  ).observe(translationCard);
+
   const renderHeader = createRegion(header);
   const renderTranslation = createRegion(translationCard);
   const renderSentence = createRegion(sentence);
   const renderWord = createRegion(wordPage);
   const renderNotices = createRegion(notices);
   const renderFooter = createRegion(footer);
-
-  let hasPainted = false;
-
-  /** Limits `view` to its first chips until those are on screen, then renders again. */
-  function limitFirstPaint(view: ExplanationView): ExplanationView {
-    if (hasPainted || view.items.length <= FIRST_PAINT_ITEM_COUNT) return view;
-    requestAnimationFrame(() =>
-      setTimeout(() => {
-        hasPainted = true;
-        requestRender();
-      }),
-    );
-    return { ...view, items: view.items.slice(0, FIRST_PAINT_ITEM_COUNT), grammarPoints: [] };
-  }
 
   function render(state: PanelState): void {
     const { view, details, translation, save, hasLoadFailed } = state;
@@ -85,8 +76,8 @@ export function createPanelView(
     renderTranslation([translation, state.modelDownload], () =>
       createTranslationContent(context, state),
     );
-    renderSentence([view, hasPainted], () =>
-      view ? createSentenceContent(context, limitFirstPaint(view)) : createLoadingContent(context),
+    renderSentence([view], () =>
+      view ? createSentenceContent(context, view) : createLoadingContent(context),
     );
     renderWord([detail], () =>
       detail && view ? createWordContent(context, detail, view.language) : [],

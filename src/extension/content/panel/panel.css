@@ -88,6 +88,15 @@
   font-weight: 600;
 }
 
+.translation-title {
+  display: contents;
+}
+
+.translation-hidden .translation-title,
+.header:not(.translation-hidden) .panel-title {
+  display: none;
+}
+
 .back {
   gap: 2px;
   margin-left: -6px;
@@ -182,6 +191,13 @@ svg {
   color: var(--textOnAccent);
 }
 
+/* On a narrow screen, a long label takes the room that the other one leaves. */
+@container (max-width: 380px) {
+  .command {
+    flex: auto;
+  }
+}
+
 .command[aria-disabled='true'] {
   cursor: default;
   opacity: 0.55;
@@ -238,7 +254,7 @@ svg {
 }
 
 .notice > p {
-  flex: 1;
+  flex: 1 10em;
   font-weight: 600;
 }
 

@@ -9,7 +9,7 @@ import { addDismissalListeners } from './dismissal';
 import { createPanelView } from './panel-view';
 import { addSheetGestures, preventPageScroll } from './sheet-gestures';
 
-/** One open explanation: its place on the page, its focus and its lifetime. */
+/** One open explanation: its position, its focus and its lifetime. */
 export class Panel {
   private readonly view: ReturnType<typeof createPanelView>;
   private readonly overlay: Overlay;
@@ -26,19 +26,19 @@ export class Panel {
     private readonly onClosed: () => void,
   ) {
     const close = () => this.close();
-    this.view = createPanelView({ model, getLabel }, close, () => this.render());
+    this.view = createPanelView({ model, getLabel }, close);
     const { element, header } = this.view;
-    addSheetGestures(element, header, getLabel('resizePanel'), close);
-    preventPageScroll(element);
-
     this.overlay = new Overlay('panel', source?.element ?? this.previousFocus, element);
     const { signal } = this.overlay;
-    this.updatePlacement();
-    this.overlay.observeViewport(() => this.updatePlacement());
+    addSheetGestures(element, header, getLabel('resizePanel'), close, signal);
+    preventPageScroll(element);
     addDismissalListeners(this.overlay, close);
-    document.addEventListener('visibilitychange', () => this.reloadAfterApp(), { signal });
-    element.focus({ preventScroll: true });
+    this.overlay.observeViewport(() => this.updatePlacement());
+
+    this.updatePlacement();
+    // Before `focus`, which forces the one style update that both need.
     highlightRanges(source?.ranges ?? [], signal);
+    element.focus({ preventScroll: true });
 
     model.setListener(() => this.render());
     void model.detectVoice();
@@ -76,7 +76,7 @@ export class Panel {
     }
   }
 
-  /** The panel keeps its place while the page scrolls, and moves when the viewport resizes. */
+  /** The panel keeps its position while the page scrolls, and moves when the viewport resizes. */
   private updatePlacement(): void {
     const size = this.overlay.getSize();
     const { width, height } = this.placedSize;
@@ -93,11 +93,5 @@ export class Panel {
       style[placement.edge] = `${placement.offset}px`;
     }
     this.render();
-  }
-
-  /** The user may have left to download the model. */
-  private reloadAfterApp(): void {
-    const isModelMissing = this.model.getState().translation.status === 'modelMissing';
-    if (isModelMissing && !document.hidden) void this.model.load();
   }
 }

@@ -1,7 +1,11 @@
 import type { MeaningView, SyllableView } from '../../../core/explanation/view-model';
+import { GOOGLE_TRANSLATE_URL } from '../../../core/google-attribution';
 import { type Child, createButton, createElement } from '../overlay/dom';
 import type { PanelModel } from '../panel-model';
 import type { GetLabel, LabelKey } from '../services';
+
+/** A gloss's text in parentheses, which is set smaller than the gloss itself. */
+const QUALIFIER_PATTERN = /([(（][^)）]*[)）])/;
 
 /** What each part of the panel needs to render and to act. */
 export interface PanelContext {
@@ -26,8 +30,14 @@ export function createIpa(syllables: SyllableView[]): Child {
 }
 
 export function createMeaning({ language, note }: MeaningView, text: string): Child[] {
+  // `split` returns the captured qualifiers at the odd indexes.
+  const children = text
+    .split(QUALIFIER_PATTERN)
+    .map((part, index) =>
+      index % 2 === 1 && part !== text ? createElement('small', {}, part) : part,
+    );
   return [
-    createElement('span', { class: 'meaning', lang: language }, text),
+    createElement('span', { class: 'meaning', lang: language }, ...children),
     note && createElement('span', 'caption', note),
   ];
 }
@@ -51,6 +61,16 @@ export function createAttribution({ getLabel }: PanelContext): HTMLElement {
     'p',
     'attribution caption',
     createElement('span', {}, getLabel('machineTranslationNote')),
-    createElement('span', {}, getLabel('googleAttribution')),
+    createElement(
+      'a',
+      {
+        href: GOOGLE_TRANSLATE_URL,
+        target: '_blank',
+        rel: 'noreferrer',
+        lang: 'en',
+        'data-key': 'googleAttribution',
+      },
+      getLabel('googleAttribution'),
+    ),
   );
 }

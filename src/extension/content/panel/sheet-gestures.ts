@@ -15,6 +15,7 @@ export function addSheetGestures(
   header: HTMLElement,
   grabberLabel: string,
   onClose: () => void,
+  signal: AbortSignal,
 ): void {
   const isExpanded = () => sheet.classList.contains('expanded');
   const grabber = createButton({ class: 'grabber', 'aria-label': grabberLabel }, () =>
@@ -38,6 +39,7 @@ export function addSheetGestures(
     const startHeight = sheet.offsetHeight;
     const controller = new AbortController();
     const options = { signal: controller.signal, capture: true };
+    signal.addEventListener('abort', () => controller.abort(), options);
     function moveSheet(event: PointerEvent) {
       const distance = getVerticalDistance(start, event);
       if (!event.isTrusted || (Math.abs(distance) < TAP_DISTANCE && !sheet.style.height)) return;

@@ -27,7 +27,17 @@ export function createHeaderContent(
     );
   const title =
     details.length === 0
-      ? createElement('h2', 'title', createIcon('translate'), getLabel('referenceTranslation'))
+      ? createElement(
+          'h2',
+          'title',
+          createElement(
+            'span',
+            'translation-title',
+            createIcon('translate'),
+            getLabel('referenceTranslation'),
+          ),
+          createElement('span', 'panel-title', getLabel('title')),
+        )
       : createButton(
           { class: 'title back', 'data-key': 'back' },
           () => model.session.closeWord(),

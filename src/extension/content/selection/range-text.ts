@@ -2,8 +2,8 @@ import { isClusterBoundary } from '../../../engine/text/clusters';
 import { MAX_SELECTION_LENGTH } from '../../../engine/text/selection';
 import { findAncestor, getNextNode, getNodeAfter, getParent } from './flat-tree';
 
-/** In code units. A longer text is certain to be shortened, so the rest is never read. */
-const MAX_READ_LENGTH = MAX_SELECTION_LENGTH * 2 + 2;
+/** Read beyond the limit, so that the text still exceeds it after both ends lose a space. */
+const OVERFLOW_LENGTH = 3;
 
 /** Widens `start` and `end` so that neither falls inside a character cluster of `text`. */
 export function expandToClusters(text: string, start: number, end: number): [number, number] {
@@ -59,7 +59,21 @@ function getRenderedText(part: Range, parent: Element): string {
   return part.toString().replace(keepsLineBreaks ? /[ \t]+/g : /[ \t\r\n]+/g, ' ');
 }
 
-/** Returns the text of `range` as the page displays it, and one range for each part of that text. */
+/** Cuts `part` to `maxLength` code points, counting a whitespace run as one. True if it was cut. */
+function truncatePart(part: Range, maxLength: number): boolean {
+  const node = part.startContainer as Text;
+  const prefixPattern = new RegExp(`(?:\\s+|\\S){0,${maxLength}}`, 'uy');
+  prefixPattern.lastIndex = part.startOffset;
+  prefixPattern.test(node.data);
+  if (prefixPattern.lastIndex >= part.endOffset) return false;
+  part.setEnd(node, expandToClusters(node.data, part.startOffset, prefixPattern.lastIndex)[1]);
+  return true;
+}
+
+/**
+ * Returns the text of `range` as the page displays it, and one range for each part of that text.
+ * Reading stops just beyond MAX_SELECTION_LENGTH, before the rest is measured or copied.
+ */
 export function readRangeText(range: StaticRange): { text: string; ranges: Range[] } {
   const ranges: Range[] = [];
   let text = '';
@@ -69,6 +83,9 @@ export function readRangeText(range: StaticRange): { text: string; ranges: Range
       text += '\n';
       continue;
     }
+    const remainingLength = MAX_SELECTION_LENGTH - [...text.trimEnd()].length;
+    if (remainingLength < 0) break;
+    const isTruncated = truncatePart(part, remainingLength + OVERFLOW_LENGTH);
     const parent = getParent(part.startContainer);
     if (!parent || !isReadable(part, parent)) continue;
     const block = findAncestor(parent, isBlock);
@@ -77,7 +94,7 @@ export function readRangeText(range: StaticRange): { text: string; ranges: Range
     text += (block === previousBlock ? '' : '\n') + partText;
     text = text.replace(/[ \n]{2,}/g, (gap) => (gap.includes('\n') ? '\n' : ' ')).trimStart();
     previousBlock = block;
-    if (text.length > MAX_READ_LENGTH) break;
+    if (isTruncated) break;
   }
   return { text, ranges };
 }
