@@ -1,27 +1,19 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import type { PackedGlossary } from '../src/engine/dictionary/packed-format';
 import { LANGUAGES } from '../src/engine/language';
-import { countEntries, packGlosses, packLexicon, sortEntries } from './dictionary/pack';
-import { readSourceRows } from './dictionary/source-rows';
+import { countEntries, packGlossary, packLexicon, sortEntries } from './dictionary/pack';
+import { groupByHeadword, readSourceRows } from './dictionary/source-rows';
 import { validateRows } from './dictionary/validate';
 import { BUILT_DICTIONARY_DIRECTORY, DATA_DIRECTORY } from './paths';
 import { packGrammarTexts } from './rules/pack-grammar-texts';
 import { packRules } from './rules/pack-rules';
 
-/** One character outside ASCII would make a JavaScript engine decode and widen the whole file. */
-function stringifyAsAscii(content: unknown): string {
-  const escapeCharacter = (character: string) =>
-    `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-  return JSON.stringify(content).replace(/[^ -~]/g, escapeCharacter);
-}
-
 /** Writes by rename, so that a running dev server never reads half a file. */
-function writeJsonFile(name: string, content: unknown): void {
-  const filePath = path.join(BUILT_DICTIONARY_DIRECTORY, `${name}.json`);
+function writeFile(fileName: string, content: Uint8Array | string): void {
+  const filePath = path.join(BUILT_DICTIONARY_DIRECTORY, fileName);
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
-  fs.writeFileSync(temporaryPath, stringifyAsAscii(content));
+  fs.writeFileSync(temporaryPath, content);
   fs.renameSync(temporaryPath, filePath);
 }
 
@@ -31,16 +23,13 @@ function buildDictionary(): void {
   if (errors.length > 0) throw new Error(errors.join('\n'));
 
   const entries = sortEntries(rows);
-  const rules = packRules(DATA_DIRECTORY, new Map(entries.map((entry) => [entry[0].thai, entry])));
+  const rules = packRules(DATA_DIRECTORY, groupByHeadword(rows));
   fs.mkdirSync(BUILT_DICTIONARY_DIRECTORY, { recursive: true });
-  writeJsonFile('lexicon', packLexicon(entries, rules));
-  writeJsonFile('statistics', countEntries(entries));
+  writeFile('lexicon.bin', packLexicon(entries, rules));
+  writeFile('statistics.json', JSON.stringify(countEntries(entries)));
   for (const language of LANGUAGES) {
-    const glossary: PackedGlossary = {
-      glosses: packGlosses(entries, language),
-      grammarTexts: packGrammarTexts(DATA_DIRECTORY, language),
-    };
-    writeJsonFile(`glossary-${language}`, glossary);
+    const grammarTexts = packGrammarTexts(DATA_DIRECTORY, language);
+    writeFile(`glossary-${language}.bin`, packGlossary(entries, language, grammarTexts));
   }
 }
 

@@ -1,10 +1,10 @@
-import { bundledDictionaryFiles } from '../../src/companion/adapters/bundled-dictionary';
 import type { Services } from '../../src/companion/services';
 import { systemClock } from '../../src/core/services';
 import { webSpeech } from '../../src/extension/content/web-speech';
 import { createFakeBilling } from '../../test/fakes/billing';
 import { createFakeStorage, failWritesWhile } from '../../test/fakes/storage';
 import { createFakeTranslation } from '../../test/fakes/translation';
+import { articleDictionaryFiles } from '../article/dictionary-files';
 import { readScenario } from '../scenario';
 import { previewDialogs, previewSharing, showSettingsStandIn } from './overlays';
 
@@ -17,7 +17,7 @@ export function createPreviewServices(): Services {
     ),
     translation: createFakeTranslation(localStorage, readScenario),
     billing: createFakeBilling(localStorage, readScenario),
-    dictionaryFiles: bundledDictionaryFiles,
+    dictionaryFiles: articleDictionaryFiles,
     sharing: previewSharing,
     dialogs: previewDialogs,
     speech: webSpeech,

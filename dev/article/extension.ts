@@ -3,7 +3,6 @@ import { URL_SCHEME } from '../../src/core/app-links/urls';
 import { resolveInterfaceLanguage } from '../../src/core/i18n/i18n';
 import { getInterfaceLabels } from '../../src/core/i18n/labels';
 import { systemClock } from '../../src/core/services';
-import { createDictionaryFiles } from '../../src/extension/background/dictionary-files';
 import { createMessageRouter } from '../../src/extension/background/message-router';
 import { startContentScript } from '../../src/extension/content/content-script';
 import type { LabelKey } from '../../src/extension/content/services';
@@ -15,6 +14,7 @@ import { handleNativeRequest } from '../../test/fakes/native-handler';
 import { createFakeStorage } from '../../test/fakes/storage';
 import { createFakeTranslation } from '../../test/fakes/translation';
 import { readScenario } from '../scenario';
+import { articleDictionaryFiles } from './dictionary-files';
 
 const handlerServices = {
   storage: createFakeStorage(localStorage),
@@ -31,7 +31,7 @@ async function sendNativeMessage(request: NativeRequest) {
 const routeMessage = createMessageRouter({
   sendNativeMessage,
   extensionStorage: createFakeExtensionStorage(),
-  dictionaryFiles: createDictionaryFiles((path) => `/article/${path}`),
+  dictionaryFiles: articleDictionaryFiles,
   clock: systemClock,
 });
 

@@ -1,16 +1,17 @@
+import { packByteTable } from '../../src/engine/dictionary/byte-table';
 import type { Entry, PartOfSpeech, Register, Sense } from '../../src/engine/dictionary/entry';
 import { packHeadwords } from '../../src/engine/dictionary/headword-index';
 import {
   type DictionaryStatistics,
   encodeEntryLine,
-  type PackedLexicon,
-  type PackedRules,
+  GLOSSARY_SECTIONS,
+  type GrammarTexts,
+  LEXICON_SECTIONS,
   SENSE_SEPARATOR,
-  ZERO_FREQUENCY_CODE,
 } from '../../src/engine/dictionary/packed-format';
 import { trainSpellingModel } from '../../src/engine/dictionary/spelling-model';
-import { createTextTable, type TextTable } from '../../src/engine/dictionary/text-table';
 import { type Language, LANGUAGES } from '../../src/engine/language';
+import type { ValidatedRules } from '../rules/pack-rules';
 import {
   groupByHeadword,
   type SourceEntry,
@@ -52,30 +53,41 @@ export function sortEntries(rows: SourceRow[]): SourceEntry[] {
   );
 }
 
-export function packLexicon(entries: SourceEntry[], rules: PackedRules): PackedLexicon {
-  return {
-    rules,
-    headwords: packHeadwords(entries.map(([{ thai }]) => thai)),
-    frequencies: entries
-      .map(([{ frequency }]) => String.fromCharCode(ZERO_FREQUENCY_CODE + Number(frequency)))
-      .join(''),
-    letterCosts: trainSpellingModel(listTrainingWords(entries)),
-    entries: createTextTable(
-      entries.map((rows) =>
-        encodeEntryLine({
-          source: rows[0].source,
-          parts: splitParts(rows[0]),
-          senses: rows.map(createSense) as Entry['senses'],
-        }),
-      ),
-    ),
-  };
+function encodeEntry(rows: SourceEntry): string {
+  const senses = rows.map(createSense) as Entry['senses'];
+  return encodeEntryLine({ source: rows[0].source, parts: splitParts(rows[0]), senses });
 }
 
-export function packGlosses(entries: SourceEntry[], language: Language): TextTable {
-  return createTextTable(
-    entries.map((rows) => rows.map((row) => row[language]).join(SENSE_SEPARATOR)),
-  );
+export function packLexicon(
+  entries: SourceEntry[],
+  { rules, senseRules }: ValidatedRules,
+): Uint8Array {
+  const headwords = entries.map(([{ thai }]) => thai);
+  const encodeSenseRules = (thai: string) =>
+    senseRules[thai] ? JSON.stringify(senseRules[thai]) : '';
+  const sections = {
+    headwords: packHeadwords(headwords),
+    frequencies: Uint8Array.from(entries, ([{ frequency }]) => Number(frequency)),
+    entries: packByteTable(entries.map(encodeEntry)),
+    letterCosts: trainSpellingModel(listTrainingWords(entries)),
+    senseRules: packByteTable(headwords.map(encodeSenseRules)),
+    rules: JSON.stringify(rules),
+  };
+  return packByteTable(LEXICON_SECTIONS.map((name) => sections[name]));
+}
+
+export function packGlossary(
+  entries: SourceEntry[],
+  language: Language,
+  grammarTexts: GrammarTexts,
+): Uint8Array {
+  const encodeGlosses = (rows: SourceEntry) =>
+    rows.map((row) => row[language]).join(SENSE_SEPARATOR);
+  const sections = {
+    glosses: packByteTable(entries.map(encodeGlosses)),
+    grammarTexts: JSON.stringify(grammarTexts),
+  };
+  return packByteTable(GLOSSARY_SECTIONS.map((name) => sections[name]));
 }
 
 export function countEntries(entries: SourceEntry[]): DictionaryStatistics {

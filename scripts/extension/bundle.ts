@@ -37,8 +37,8 @@ export async function writeBundle(entryPoints: Record<string, string>, outputDir
   });
   for (const name of ['lexicon', ...LANGUAGES.map((language) => `glossary-${language}`)]) {
     fs.cpSync(
-      path.join(BUILT_DICTIONARY_DIRECTORY, `${name}.json`),
-      path.join(outputDirectory, 'dictionary', `${name}.json`),
+      path.join(BUILT_DICTIONARY_DIRECTORY, `${name}.bin`),
+      path.join(outputDirectory, 'dictionary', `${name}.bin`),
     );
   }
 }

@@ -1,15 +1,12 @@
 import path from 'node:path';
 
-import type { PackedGlossary } from '../../src/engine/dictionary/packed-format';
+import type { GrammarTexts } from '../../src/engine/dictionary/packed-format';
 import type { Language } from '../../src/engine/language';
 import { readTsvFile } from '../tsv';
 import { readGrammarRules } from './pack-rules';
 
 /** Throws when a grammar rule lacks a title, pattern or explanation in `language`. */
-export function packGrammarTexts(
-  dataDirectory: string,
-  language: Language,
-): PackedGlossary['grammarTexts'] {
+export function packGrammarTexts(dataDirectory: string, language: Language): GrammarTexts {
   const filePath = path.join(dataDirectory, `grammar/texts/${language}.tsv`);
   const rows = readTsvFile(filePath, ['id', 'title', 'pattern', 'explanation']);
   return Object.fromEntries(

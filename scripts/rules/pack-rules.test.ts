@@ -2,7 +2,6 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { readText } from '../../src/engine/dictionary/text-table';
 import type { SourceEntry } from '../dictionary/source-rows';
 import { packGrammarTexts } from './pack-grammar-texts';
 import { packRules } from './pack-rules';
@@ -49,23 +48,24 @@ function packRows(rows: Rows) {
 }
 
 test('files a sense rule under each of its headwords', () => {
-  const { senseRules } = packRows({ senseRows: ['ถูก โดน\tpassive\t_ verb'] });
-  expect([0, 1].map((entryId) => JSON.parse(readText(senseRules, entryId)))).toEqual([
-    [['passive', '_ verb']],
-    [['passive', '_ verb']],
-  ]);
+  expect(packRows({ senseRows: ['ถูก โดน\tpassive\t_ verb'] }).senseRules).toEqual({
+    ถูก: [['passive', '_ verb']],
+    โดน: [['passive', '_ verb']],
+  });
 });
 
 test('files a grammar rule under each word of its anchor, except the excluded ones', () => {
   const { grammarRules } = packRows({
     classRows: ['marker\tถูก:passive โดน'],
     grammarRows: ['passive\t[@marker|!ดี] verb'],
-  });
+  }).rules;
   expect(Object.keys(grammarRules)).toEqual(['ถูก', 'โดน']);
 });
 
 test('ranks every row of a grammar point by its first row', () => {
-  const { grammarRules } = packRows({ grammarRows: ['a\t[ถูก]', 'b\t[โดน]', 'a\t[โดน] verb'] });
+  const { grammarRules } = packRows({
+    grammarRows: ['a\t[ถูก]', 'b\t[โดน]', 'a\t[โดน] verb'],
+  }).rules;
   expect(grammarRules['โดน']).toEqual([
     ['b', 1, '[โดน]'],
     ['a', 0, '[โดน] verb'],

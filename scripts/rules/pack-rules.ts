@@ -2,14 +2,18 @@ import path from 'node:path';
 
 import { PARTS_OF_SPEECH } from '../../src/engine/dictionary/entry';
 import type { PackedRules, PackedSenseRule } from '../../src/engine/dictionary/packed-format';
-import { createTextTable } from '../../src/engine/dictionary/text-table';
 import { compilePattern, getAnchorAtoms } from '../../src/engine/rules/pattern-syntax';
 import { TermTestCompiler } from '../../src/engine/rules/term-tests';
 import type { SourceEntry } from '../dictionary/source-rows';
 import { readTsvDirectory, readTsvFile } from '../tsv';
 
-/** By headword, in the order of the entry ids. */
 type Entries = Map<string, SourceEntry>;
+
+export interface ValidatedRules {
+  rules: PackedRules;
+  /** By headword. */
+  senseRules: Record<string, PackedSenseRule[]>;
+}
 
 /** Stands for every headword in a sense rule. */
 const ANY_HEADWORD = '*';
@@ -73,11 +77,11 @@ function getAnchorKey(atom: string): string {
 }
 
 /** Validates and packs the sense and grammar rules. Throws with the file and line of each error. */
-export function packRules(dataDirectory: string, entries: Entries): PackedRules {
+export function packRules(dataDirectory: string, entries: Entries): ValidatedRules {
   const classRows = readWordClassRows(dataDirectory);
   const wordClasses = packWordClasses(classRows);
   const compiler = new TermTestCompiler(wordClasses);
-  const senseRules: Record<string, PackedSenseRule[]> = {};
+  const senseRules: ValidatedRules['senseRules'] = {};
   const grammarRules: PackedRules['grammarRules'] = {};
   const errors: string[] = [];
 
@@ -112,11 +116,6 @@ export function packRules(dataDirectory: string, entries: Entries): PackedRules 
   });
 
   if (errors.length > 0) throw new Error(errors.join('\n'));
-  const encodeRules = (thai: string) => (senseRules[thai] ? JSON.stringify(senseRules[thai]) : '');
-  return {
-    wordClasses,
-    senseRules: createTextTable([...entries.keys()].map(encodeRules)),
-    generalSenseRules: senseRules[ANY_HEADWORD] ?? [],
-    grammarRules,
-  };
+  const rules = { wordClasses, generalSenseRules: senseRules[ANY_HEADWORD] ?? [], grammarRules };
+  return { rules, senseRules };
 }

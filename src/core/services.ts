@@ -1,4 +1,3 @@
-import type { PackedGlossary, PackedLexicon } from '../engine/dictionary/packed-format';
 import type { Language } from '../engine/language';
 
 export interface RecordWrite {
@@ -44,8 +43,8 @@ export interface TranslationService {
 
 /** The built dictionary that each bundle carries. */
 export interface DictionaryFiles {
-  loadLexicon(): Promise<PackedLexicon>;
-  loadGlossary(language: Language): Promise<PackedGlossary>;
+  loadLexicon(): Promise<Uint8Array>;
+  loadGlossary(language: Language): Promise<Uint8Array>;
 }
 
 export interface Clock {

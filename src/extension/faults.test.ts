@@ -1,6 +1,5 @@
 import * as fc from 'fast-check';
 
-import { builtDictionaryFiles } from '../../scripts/built-dictionary';
 import { createFakeStorage } from '../../test/fakes/storage';
 import { createFakeTranslation } from '../../test/fakes/translation';
 import { createBackgroundServices, createTab } from '../../test/support/background';
@@ -38,15 +37,13 @@ function injectFaults(channel, names) {
   return (message) => FAULTS[remainingNames.shift() ?? 'none'](() => channel(message));
 }
 
-let dictionaryFiles;
-
 /** Opens a panel, saves, and retries the load, with faults on both channels. */
 async function runPanel(backgroundFaults, handlerFaults) {
   const storage = createFakeStorage();
   await saveReadyLanguages(storage, ['ja']);
   const services = createBackgroundServices({ storage, translation: createFakeTranslation() });
   const sendNativeMessage = injectFaults(services.sendNativeMessage, handlerFaults);
-  const routeMessage = createMessageRouter({ ...services, dictionaryFiles, sendNativeMessage });
+  const routeMessage = createMessageRouter({ ...services, sendNativeMessage });
   const sendMessage = injectFaults(
     (request) => routeMessage(request, createTab()),
     backgroundFaults,
@@ -74,14 +71,7 @@ function checkProperty(assertOutcome) {
   return fc.assert(property, { seed: 7, numRuns: 60 });
 }
 
-beforeAll(async () => {
-  // Reading files would not finish under fake timers.
-  const lexicon = await builtDictionaryFiles.loadLexicon();
-  const glossary = await builtDictionaryFiles.loadGlossary('ja');
-  dictionaryFiles = { loadLexicon: async () => lexicon, loadGlossary: async () => glossary };
-  jest.useFakeTimers();
-});
-
+beforeAll(() => jest.useFakeTimers());
 afterAll(() => jest.useRealTimers());
 
 test('the panel shows the words and a settled translation, or says that loading failed', () =>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { dictionaryStatistics } from '../../src/companion/adapters/bundled-dictionary';
+import { dictionaryStatistics } from '../../src/companion/features/about/dictionary-statistics';
 import { advanceTime, createDevice, launchApp, pressControl, selectTab } from '../support/app';
 
 beforeEach(async () => {

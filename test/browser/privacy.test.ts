@@ -93,7 +93,7 @@ describe('after a whole visit', () => {
     const reader = await browse();
     browser.context.off('request', recordRequest);
     // This shows that the background page's requests are observed.
-    expect(urls).toContain(`${browser.origin}/dictionary/lexicon.json`);
+    expect(urls).toContain(`${browser.origin}/dictionary/lexicon.bin`);
     expect(urls.filter((url) => !url.startsWith(browser.origin))).toEqual([reader.page.url()]);
   });
 

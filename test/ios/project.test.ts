@@ -131,7 +131,7 @@ describe('the extension', () => {
       ...manifest.content_scripts.flatMap(({ js }) => js),
       ...Object.values(manifest.icons),
       `_locales/${manifest.default_locale}/messages.json`,
-      'dictionary/lexicon.json',
+      'dictionary/lexicon.bin',
     ];
     const files = fs.readdirSync(resolvePath(`${EXTENSION_DIRECTORY}/assets`), { recursive: true });
     expect(files).toEqual(expect.arrayContaining(expectedFiles));

@@ -1,7 +1,7 @@
 import { act, fireEvent, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
 
-import { bundledDictionaryFiles } from '../../src/companion/adapters/bundled-dictionary';
+import { builtDictionaryFiles } from '../../scripts/built-dictionary';
 import { createAppProviders } from '../../src/companion/app-providers';
 import { createFakeBilling } from '../fakes/billing';
 import { createFakeStorage, createMemoryStore, failWritesWhile } from '../fakes/storage';
@@ -33,7 +33,7 @@ export function createDevice() {
     storage: failWritesWhile(createFakeStorage(store), () => scenario.isStorageFailing),
     translation: createFakeTranslation(store, () => scenario),
     billing: createFakeBilling(store, () => scenario),
-    dictionaryFiles: { ...bundledDictionaryFiles },
+    dictionaryFiles: { ...builtDictionaryFiles },
     sharing: createFakeSharing(),
     dialogs: createFakeDialogs(),
     speech: createFakeSpeech(),

@@ -1,10 +1,10 @@
+import { packByteTable } from '../../engine/dictionary/byte-table';
 import { Glossary } from '../../engine/dictionary/glossary';
-import { createTextTable } from '../../engine/dictionary/text-table';
 import { getSenseMeaning } from './meanings';
 
 function getKoreanMeaning(source, glosses) {
   const createGlossary = (gloss = '') =>
-    new Glossary({ glosses: createTextTable([gloss]), grammarTexts: {} });
+    new Glossary(packByteTable([packByteTable([gloss]), '{}']));
   const dictionary = {
     language: 'ko',
     glossary: createGlossary(glosses.ko),

@@ -1,19 +1,25 @@
-import { type GrammarText, type PackedGlossary, SENSE_SEPARATOR } from './packed-format';
-import { readText, type TextTable } from './text-table';
+import { ByteTable } from './byte-table';
+import {
+  GLOSSARY_SECTIONS,
+  type GrammarText,
+  type GrammarTexts,
+  SENSE_SEPARATOR,
+} from './packed-format';
 
 /** The glosses and grammar texts of one explanation language. */
 export class Glossary {
-  private readonly glossLines: TextTable;
-  private readonly grammarTexts: Record<string, GrammarText>;
+  private readonly glossLines: ByteTable;
+  private readonly grammarTexts: GrammarTexts;
 
-  constructor(packed: PackedGlossary) {
-    this.glossLines = packed.glosses;
-    this.grammarTexts = packed.grammarTexts;
+  constructor(fileBytes: Uint8Array) {
+    const sections = new ByteTable(fileBytes);
+    this.glossLines = sections.getTable(GLOSSARY_SECTIONS.indexOf('glosses'));
+    this.grammarTexts = JSON.parse(sections.getText(GLOSSARY_SECTIONS.indexOf('grammarTexts')));
   }
 
   /** Returns null when the sense has no gloss in this language. */
   getGloss(entryId: number, senseIndex: number): string | null {
-    return readText(this.glossLines, entryId).split(SENSE_SEPARATOR)[senseIndex] || null;
+    return this.glossLines.getText(entryId).split(SENSE_SEPARATOR)[senseIndex] || null;
   }
 
   getGrammarText(ruleId: string): GrammarText {

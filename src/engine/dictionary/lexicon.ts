@@ -1,30 +1,35 @@
 import { RuleSet } from '../rules/rule-set';
+import { ByteTable } from './byte-table';
 import type { Entry } from './entry';
 import { HeadwordIndex, type HeadwordMatch } from './headword-index';
-import { decodeEntryLine, type PackedLexicon, ZERO_FREQUENCY_CODE } from './packed-format';
+import { decodeEntryLine, LEXICON_SECTIONS, type LexiconSection } from './packed-format';
 import { SpellingModel } from './spelling-model';
-import { readText, type TextTable } from './text-table';
 
 /** The language-independent part of the dictionary. */
 export class Lexicon {
   readonly spellingModel: SpellingModel;
   readonly rules: RuleSet;
   private readonly headwords: HeadwordIndex;
-  private readonly entryLines: TextTable;
-  private readonly frequencies: string;
+  private readonly entryLines: ByteTable;
+  private readonly frequencies: Uint8Array;
   private readonly decodedEntries: Entry[];
 
-  constructor(packed: PackedLexicon) {
-    this.headwords = new HeadwordIndex(packed.headwords, packed.frequencies.length);
-    this.entryLines = packed.entries;
-    this.frequencies = packed.frequencies;
-    this.decodedEntries = Array(packed.frequencies.length);
-    this.spellingModel = new SpellingModel(packed.letterCosts);
-    this.rules = new RuleSet(packed.rules);
+  constructor(fileBytes: Uint8Array) {
+    const sections = new ByteTable(fileBytes);
+    const getIndex = (section: LexiconSection) => LEXICON_SECTIONS.indexOf(section);
+    this.headwords = new HeadwordIndex(sections.getTable(getIndex('headwords')));
+    this.entryLines = sections.getTable(getIndex('entries'));
+    this.frequencies = sections.getBytes(getIndex('frequencies'));
+    this.decodedEntries = Array(this.entryLines.itemCount);
+    this.spellingModel = new SpellingModel(sections.getBytes(getIndex('letterCosts')));
+    this.rules = new RuleSet(
+      JSON.parse(sections.getText(getIndex('rules'))),
+      sections.getTable(getIndex('senseRules')),
+    );
   }
 
   getFrequency(entryId: number): number {
-    return this.frequencies.charCodeAt(entryId) - ZERO_FREQUENCY_CODE;
+    return this.frequencies[entryId]!;
   }
 
   getEntry(id: number): Entry {
@@ -50,7 +55,7 @@ export class Lexicon {
   }
 
   private decodeEntry(id: number): Entry {
-    const { source, parts, senses } = decodeEntryLine(readText(this.entryLines, id));
+    const { source, parts, senses } = decodeEntryLine(this.entryLines.getText(id));
     const thai = this.headwords.getHeadword(id);
     return { id, thai, source, frequency: this.getFrequency(id), parts, senses };
   }

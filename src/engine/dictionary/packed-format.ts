@@ -1,28 +1,31 @@
 import type { Entry, EntrySource, PartOfSpeech, Register, Sense } from './entry';
-import type { TextTable } from './text-table';
 
-/**
- * The built dictionary. A few long ASCII strings load many times faster than an object for each
- * entry, so item N of each belongs to entry N and is decoded on demand.
- */
-export interface PackedLexicon {
-  /** The output of packHeadwords. */
-  headwords: string;
-  /** One letter for each entry, "a" for 0. */
-  frequencies: string;
-  entries: TextTable;
-  /** The spelling model's table. */
-  letterCosts: string;
-  rules: PackedRules;
-}
+/** The sections of lexicon.bin, a ByteTable. Item N of each nested table belongs to entry N. */
+export const LEXICON_SECTIONS = [
+  // The table of packHeadwords.
+  'headwords',
+  // One byte for each entry.
+  'frequencies',
+  // A table of encodeEntryLine's output.
+  'entries',
+  // The costs of trainSpellingModel.
+  'letterCosts',
+  // A table of PackedSenseRule[] in order of precedence, as JSON, or "" for none.
+  'senseRules',
+  // PackedRules, as JSON.
+  'rules',
+] as const;
+
+export type LexiconSection = (typeof LEXICON_SECTIONS)[number];
+
+/** The sections of glossary-<language>.bin: a table of gloss lines, and GrammarTexts as JSON. */
+export const GLOSSARY_SECTIONS = ['glosses', 'grammarTexts'] as const;
 
 export type PackedSenseRule = [sense: string, pattern: string];
 
 export interface PackedRules {
   /** Each class's members, separated by "|". */
   wordClasses: Record<string, string>;
-  /** For each entry, the JSON of its rules in order of precedence, or "". */
-  senseRules: TextTable;
   generalSenseRules: PackedSenseRule[];
   /** By what the pattern's anchor names. */
   grammarRules: Record<string, [ruleId: string, rank: number, pattern: string][]>;
@@ -34,11 +37,8 @@ export interface GrammarText {
   explanation: string;
 }
 
-/** Everything that depends on one explanation language. */
-export interface PackedGlossary {
-  glosses: TextTable;
-  grammarTexts: Record<string, GrammarText>;
-}
+/** By rule id. */
+export type GrammarTexts = Record<string, GrammarText>;
 
 export interface DictionaryStatistics {
   coreEntryCount: number;
@@ -46,7 +46,6 @@ export interface DictionaryStatistics {
   sevenLanguageEntryCount: number;
 }
 
-export const ZERO_FREQUENCY_CODE = 'a'.charCodeAt(0);
 export const SENSE_SEPARATOR = '|';
 const FIELD_SEPARATOR = '\t';
 const LIST_SEPARATOR = '+';

@@ -3,9 +3,8 @@ const SYMBOL_COUNT = 79;
 const THAI_BLOCK_START = 0x0e00;
 export const WORD_EDGE = 0;
 
-/** A cost is stored as one character: its code counts steps of 1 / COST_STEPS from "0". */
+/** A cost is stored in one byte, in steps of 1 / COST_STEPS. */
 const COST_STEPS = 10;
-const ZERO_COST_CODE = 48;
 const SMOOTHING_COUNT = 0.02;
 
 export const getLetterSymbol = (text: string, index: number) =>
@@ -13,17 +12,16 @@ export const getLetterSymbol = (text: string, index: number) =>
 
 /** A letter bigram model of how much a string looks like one Thai word. */
 export class SpellingModel {
-  constructor(private readonly letterCosts: string) {}
+  constructor(private readonly letterCosts: Uint8Array) {}
 
   /** Returns the negative base-10 logarithm of the probability of `symbol` after `previous`. */
   getCost(previous: number, symbol: number): number {
-    const code = this.letterCosts.charCodeAt(previous * SYMBOL_COUNT + symbol);
-    return (code - ZERO_COST_CODE) / COST_STEPS;
+    return this.letterCosts[previous * SYMBOL_COUNT + symbol]! / COST_STEPS;
   }
 }
 
 /** Returns the table of a SpellingModel, counted from `words`. Abbreviations are left out. */
-export function trainSpellingModel(words: string[]): string {
+export function trainSpellingModel(words: string[]): Uint8Array {
   const countRows = Array.from({ length: SYMBOL_COUNT }, () =>
     Array<number>(SYMBOL_COUNT).fill(SMOOTHING_COUNT),
   );
@@ -37,9 +35,7 @@ export function trainSpellingModel(words: string[]): string {
   }
   const encodeRow = (counts: number[]) => {
     const total = counts.reduce((sum, count) => sum + count);
-    const toCode = (count: number) =>
-      ZERO_COST_CODE + Math.round(-Math.log10(count / total) * COST_STEPS);
-    return String.fromCharCode(...counts.map(toCode));
+    return counts.map((count) => Math.round(-Math.log10(count / total) * COST_STEPS));
   };
-  return countRows.map(encodeRow).join('');
+  return Uint8Array.from(countRows.flatMap(encodeRow));
 }

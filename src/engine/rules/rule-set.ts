@@ -1,7 +1,7 @@
 import { getOrCreate } from '../cache';
+import type { ByteTable } from '../dictionary/byte-table';
 import type { Entry } from '../dictionary/entry';
 import type { PackedRules, PackedSenseRule } from '../dictionary/packed-format';
-import { readText } from '../dictionary/text-table';
 import { FeatureCache, type Features, getLastPart } from './features';
 import { compilePattern, type Pattern } from './pattern-syntax';
 import { type TermTest, TermTestCompiler } from './term-tests';
@@ -40,7 +40,10 @@ export class RuleSet {
   private readonly senseRules = new Map<Entry, SenseRule[]>();
   private readonly grammarRules = new Map<Features, GrammarRule[]>();
 
-  constructor(private readonly packed: PackedRules) {
+  constructor(
+    private readonly packed: PackedRules,
+    private readonly senseRuleTable: ByteTable,
+  ) {
     this.compiler = new TermTestCompiler(packed.wordClasses);
     this.featureCache = new FeatureCache(this.compiler.classNames.length);
   }
@@ -73,9 +76,7 @@ export class RuleSet {
   }
 
   private compileSenseRules(entry: Entry): SenseRule[] {
-    const ownRules: PackedSenseRule[] = JSON.parse(
-      readText(this.packed.senseRules, entry.id) || '[]',
-    );
+    const ownRules: PackedSenseRule[] = JSON.parse(this.senseRuleTable.getText(entry.id) || '[]');
     const rules = [...ownRules, ...this.packed.generalSenseRules]
       .map(([sense, source]) => ({ senseIndex: findSenseIndex(entry, sense), source }))
       .filter(({ senseIndex }) => senseIndex !== -1);

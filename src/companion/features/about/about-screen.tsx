@@ -2,13 +2,13 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { dictionaryStatistics } from '../../adapters/bundled-dictionary';
 import { AppIcon } from '../../components/icon';
 import { LinkRow, Row } from '../../components/row';
 import { Screen } from '../../components/screen';
 import { Card, RowGroup, Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
+import { dictionaryStatistics } from './dictionary-statistics';
 import { GOOGLE_DISCLAIMER, GOOGLE_TRANSLATE_URL } from './google-attribution';
 
 const COUNT_ROWS = [
