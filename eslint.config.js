@@ -27,6 +27,13 @@ module.exports = defineConfig([
     rules: { 'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }] },
   },
   {
+    // Expo's configuration does not list this extension.
+    files: ['**/*.mts'],
+    languageOptions: {
+      parser: expoConfig.find(({ files }) => files?.includes('**/*.ts')).languageOptions.parser,
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { analyzeText, loadDictionary, segmentText } from '../../test/support/engine';
 import { analyzeSelection } from './analyze';

@@ -2,7 +2,7 @@
 // JSON line for each acknowledged operation.
 import fs from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   deletePhrase,

@@ -1,4 +1,5 @@
 import type { Phrase } from '../../../core/records/phrases';
+import { normalizeText } from '../../../engine/text/normalize';
 import { mapInBatches } from './map-in-batches';
 
 type SearchablePhrase = Pick<Phrase, 'thai' | 'translation'>;
@@ -6,24 +7,12 @@ type SearchablePhrase = Pick<Phrase, 'thai' | 'translation'>;
 /** The store keeps the object of an unchanged phrase, so each phrase is folded once. */
 const searchIndex = new WeakMap<SearchablePhrase, string>();
 
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F\uFEFF]/g;
-
-/**
- * Removes differences of case, width, whitespace and Thai encoding. The engine's normalizeText
- * also tracks offsets, which is too slow for a million characters.
- */
+/** Removes differences of Thai encoding, invisible characters, width, case and whitespace. */
 function foldText(text: string): string {
-  return (
-    text
-      .replace(INVISIBLE_CHARACTERS, '')
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/\s+/g, ' ')
-      .replace(/เเ/g, 'แ')
-      // A tone mark follows a vowel mark, but precedes the ring of sara am, which NFKC splits off.
-      .replace(/([่-๋])([ัิ-ื])/g, '$2$1')
-      .replace(/ํ([่-๋])/g, '$1ํ')
-  );
+  return normalizeText(text.replace(/\p{Default_Ignorable_Code_Point}/gu, ''))
+    .text.normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, ' ');
 }
 
 /** A folded query has no line break, so it cannot span both fields. */

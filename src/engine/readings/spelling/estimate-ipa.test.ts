@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findIpaError } from '../ipa';
 import { estimateIpa } from './estimate-ipa';
