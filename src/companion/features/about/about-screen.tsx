@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { GOOGLE_DISCLAIMER, GOOGLE_TRANSLATE_URL } from '../../../core/google-attribution';
 import { AppIcon } from '../../components/icon';
 import { LinkRow, Row } from '../../components/row';
 import { Screen } from '../../components/screen';
@@ -9,7 +10,6 @@ import { Card, RowGroup, Section } from '../../components/section';
 import { Text } from '../../components/text';
 import { useLocalization } from '../../i18n/use-localization';
 import { dictionaryStatistics } from './dictionary-statistics';
-import { GOOGLE_DISCLAIMER, GOOGLE_TRANSLATE_URL } from './google-attribution';
 
 const COUNT_ROWS = [
   ['about.coreWords', dictionaryStatistics.coreEntryCount],
