@@ -33,14 +33,20 @@ function createGrammarPointView(
   tokens: Token[],
   { glossary }: Dictionary,
 ): GrammarPointView {
-  const matchedWords = tokenIndexes.flatMap((tokenIndex, index) => {
-    const word = { text: tokens[tokenIndex]!.surface, isKey: keyTokenIndexes.includes(tokenIndex) };
+  const matchedWords: GrammarPointView['matchedWords'] = [];
+  tokenIndexes.forEach((tokenIndex, index) => {
     const skippedTokens = tokens.slice((tokenIndexes[index - 1] ?? tokenIndex) + 1, tokenIndex);
-    if (skippedTokens.length === 0) return [word];
-    const isWhitespace = skippedTokens.every(({ surface }) => surface.trim() === '');
-    return [{ text: isWhitespace ? ' ' : ' … ', isKey: false }, word];
+    if (skippedTokens.length > 0) {
+      const isWhitespace = skippedTokens.every(({ surface }) => surface.trim() === '');
+      matchedWords.push({ text: isWhitespace ? ' ' : ' … ', isKey: false });
+    }
+    matchedWords.push({
+      text: tokens[tokenIndex]!.surface,
+      isKey: keyTokenIndexes.includes(tokenIndex),
+    });
   });
-  return { ruleId, ...glossary.getGrammarText(ruleId), matchedWords };
+  const { title, pattern, explanation } = glossary.getGrammarText(ruleId);
+  return { ruleId, title, pattern, explanation, matchedWords };
 }
 
 export function createExplanationView(

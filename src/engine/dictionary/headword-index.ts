@@ -9,7 +9,7 @@ const LETTER_SHIFT = 0x0e01 - 2;
 const OTHER_CODE = 80;
 const DOT_CHAR_CODE = '.'.charCodeAt(0);
 /** Smaller ranges are scanned each time, which bounds the cache to a few thousand nodes. */
-const MIN_CACHED_RANGE_SIZE = 8;
+const MIN_CACHED_RANGE_SIZE = 12;
 
 /** A headword found in a text, ending at index `end`. */
 export interface HeadwordMatch {
@@ -65,9 +65,14 @@ export class HeadwordIndex {
         range.low < range.high && this.headwords.getByte(range.low, column) === END_CODE;
       if (isHeadword) matches.push({ entryId: range.low, end: start + column });
     }
+    const nextCode = packCharCode(text.charCodeAt(start + column));
     for (let entryId = range.low; entryId < range.high; entryId++) {
-      const length = this.findCommonLength(entryId, text, start, column);
-      if (length > column && this.headwords.getByte(entryId, length) === END_CODE) {
+      // Sorted order puts any headword that could match before the first with a greater letter.
+      const code = this.headwords.getByte(entryId, column);
+      if (code > nextCode) break;
+      if (code < nextCode) continue;
+      const length = this.findCommonLength(entryId, text, start, column + 1);
+      if (this.headwords.getByte(entryId, length) === END_CODE) {
         matches.push({ entryId, end: start + length });
       }
     }

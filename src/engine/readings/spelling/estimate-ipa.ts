@@ -50,13 +50,12 @@ function readSyllables(spelling: Spelling): Syllable[] {
   // cheapest[index] starts the cheapest reading from index on, and carries its total cost.
   const cheapest: Candidate[] = [];
   for (let start = length - 1; start >= 0; start--) {
-    const skip = { end: start + 1, syllables: [], cost: SKIPPED_LETTER_COST };
-    cheapest[start] = [...findCandidates(spelling, start), skip]
-      .map((candidate) => ({
-        ...candidate,
-        cost: candidate.cost + (cheapest[candidate.end]?.cost ?? 0),
-      }))
-      .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
+    const getTotalCost = ({ cost, end }: Candidate) => cost + (cheapest[end]?.cost ?? 0);
+    let best: Candidate = { end: start + 1, syllables: [], cost: SKIPPED_LETTER_COST };
+    for (const candidate of findCandidates(spelling, start)) {
+      if (getTotalCost(candidate) < getTotalCost(best)) best = candidate;
+    }
+    cheapest[start] = { end: best.end, syllables: best.syllables, cost: getTotalCost(best) };
   }
   const syllables: Syllable[] = [];
   for (let start = 0; start < length; start = cheapest[start]!.end) {

@@ -156,8 +156,10 @@ export function findCandidates(spelling: Spelling, start: number): Candidate[] {
   const { letters } = spelling;
   const letter = letters.charAt(start);
   const prefix = /[เ-ไ]/.test(letter) ? letter : '';
-  const onsets = findOnsets(letters, start + prefix.length);
-  const candidates = onsets.flatMap((onset) => [...readRhymes(spelling, prefix, onset)]);
+  const candidates: Candidate[] = [];
+  for (const onset of findOnsets(letters, start + prefix.length)) {
+    candidates.push(...readRhymes(spelling, prefix, onset));
+  }
   const sound = ONSET_SOUNDS[letter];
   if (!sound) return candidates;
   const cost =
