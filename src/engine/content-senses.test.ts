@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { DATA_DIRECTORY } from '../../scripts/paths';
 import { readTsvFile } from '../../scripts/tsv';
-import { analyzeText } from '../../test/support/engine';
+import { findToken } from '../../test/support/engine';
 import { getSense } from './token';
 
 const examples = readTsvFile(path.join(DATA_DIRECTORY, 'senses-examples.tsv'), [
@@ -10,9 +10,6 @@ const examples = readTsvFile(path.join(DATA_DIRECTORY, 'senses-examples.tsv'), [
   'word',
   'sense',
 ]);
-
-const findToken = async (sentence, word) =>
-  (await analyzeText(sentence)).tokens.find((token) => token.word === word);
 
 describe('content-word senses', () => {
   test.each(examples)(

@@ -1,7 +1,4 @@
-import { analyzeText } from '../../test/support/engine';
-
-const listRuleIds = async (text) =>
-  (await analyzeText(text)).grammarPoints.map(({ ruleId }) => ruleId);
+import { listRuleIds } from '../../test/support/engine';
 
 test.each([
   ['yu-locative', 'น้องนั่งอยู่ใต้ต้นไม้'],

@@ -18,3 +18,11 @@ export async function segmentText(text: string) {
     .filter(Boolean)
     .join('·');
 }
+
+export async function findToken(text: string, word: string) {
+  return (await analyzeText(text)).tokens.find((token) => token.word === word);
+}
+
+export async function listRuleIds(text: string) {
+  return (await analyzeText(text)).grammarPoints.map(({ ruleId }) => ruleId);
+}

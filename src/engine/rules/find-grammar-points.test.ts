@@ -3,17 +3,13 @@ import path from 'node:path';
 import { DATA_DIRECTORY } from '../../../scripts/paths';
 import { readGrammarRules } from '../../../scripts/rules/pack-rules';
 import { readTsvFile } from '../../../scripts/tsv';
-import { analyzeText } from '../../../test/support/engine';
+import { analyzeText, listRuleIds } from '../../../test/support/engine';
 
 const examples = readTsvFile(path.join(DATA_DIRECTORY, 'grammar/examples.tsv'), [
   'id',
   'matching',
   'non_matching',
 ]);
-
-async function getRuleIds(text: string) {
-  return (await analyzeText(text)).grammarPoints.map(({ ruleId }) => ruleId);
-}
 
 async function getMatchedText(text: string, ruleId: string) {
   const { tokens, grammarPoints } = await analyzeText(text);
@@ -29,25 +25,25 @@ test('each grammar point has one example', () => {
 
 describe.each(examples)('$id', (example) => {
   test(`matches ${example.matching}`, async () => {
-    expect(await getRuleIds(example.matching)).toContain(example.id);
+    expect(await listRuleIds(example.matching)).toContain(example.id);
   });
 
   test(`does not match ${example.non_matching}`, async () => {
-    expect(await getRuleIds(example.non_matching)).not.toContain(example.id);
+    expect(await listRuleIds(example.non_matching)).not.toContain(example.id);
   });
 });
 
 test('returns at most five points', async () => {
   const text = 'ถ้าพรุ่งนี้ฝนไม่ตก เราก็จะไปดูบ้านที่พ่อซื้อไว้ให้น้องกันนะครับ';
-  expect(await getRuleIds(text)).toHaveLength(5);
+  expect(await listRuleIds(text)).toHaveLength(5);
 });
 
 test('ranks a hard construction before an easy one that precedes it', async () => {
-  expect(await getRuleIds('ไม่ยาก ยิ่งอ่านยิ่งสนุก')).toEqual(['correlative-ying', 'negation-mai']);
+  expect(await listRuleIds('ไม่ยาก ยิ่งอ่านยิ่งสนุก')).toEqual(['correlative-ying', 'negation-mai']);
 });
 
 test('reports a repeated point once', async () => {
-  expect(await getRuleIds('ไม่ร้อน ไม่หนาว')).toEqual(['negation-mai']);
+  expect(await listRuleIds('ไม่ร้อน ไม่หนาว')).toEqual(['negation-mai']);
 });
 
 test('includes the verb that a marker governs, but not as a key word', async () => {
@@ -68,5 +64,5 @@ test('matches a word inside a compound that keeps the grammar', async () => {
 });
 
 test('matches a chat spelling in the senses of its standard form', async () => {
-  expect(await getRuleIds('ถ้าง่วงก้อนอน')).toContain('ko-consequent');
+  expect(await listRuleIds('ถ้าง่วงก้อนอน')).toContain('ko-consequent');
 });

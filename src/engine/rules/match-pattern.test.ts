@@ -47,13 +47,16 @@ function createToken(word: string): Token {
   return { kind, surface: word, word, entry, senseIndex: 0, ipa: null };
 }
 
-/** Returns the words of the first match in `text`, whose tokens are separated by "·". */
+/** The tokens of `text` are separated by "·". */
+function parseTerms(text: string) {
+  const featureCache = new FeatureCache(Object.keys(WORD_CLASSES).length);
+  return createTerms(text.split('·').map(createToken), featureCache);
+}
+
+/** Returns the words of the first match of the pattern `source` in `text`. */
 function findMatch(source: string, text: string) {
   const pattern = compilePattern(source, new TermTestCompiler(WORD_CLASSES));
-  const terms = createTerms(
-    text.split('·').map(createToken),
-    new FeatureCache(Object.keys(WORD_CLASSES).length),
-  );
+  const terms = parseTerms(text);
   const match = terms.map((_, index) => matchPattern(pattern, terms, index)).find(Boolean);
   return match?.map(({ term, isKey }) => (isKey ? `[${term.token.word}]` : term.token.word));
 }
@@ -148,11 +151,8 @@ describe('clauses', () => {
     ['กิน· ·ปลา', 2],
     ['กิน·,·ปลา', 2],
     ['ดี· ·5555· ·แมว', 2],
-  ])('%s has %d', (text, expectedCount) => {
-    const terms = createTerms(
-      text.split('·').map(createToken),
-      new FeatureCache(Object.keys(WORD_CLASSES).length),
-    );
+  ])('%s has %d clauses', (text, expectedCount) => {
+    const terms = parseTerms(text);
     expect(new Set(terms.map(({ clauseIndex }) => clauseIndex)).size).toBe(expectedCount);
   });
 });

@@ -1,8 +1,8 @@
-import { analyzeText } from '../../../test/support/engine';
+import { findToken } from '../../../test/support/engine';
 import { getSense } from '../token';
 
 async function getSelectedSense(text: string, word: string) {
-  const token = (await analyzeText(text)).tokens.find((candidate) => candidate.word === word);
+  const token = await findToken(text, word);
   return token && getSense(token);
 }
 
