@@ -2,7 +2,7 @@ import type { Entry } from './dictionary/entry';
 import type { Lexicon } from './dictionary/lexicon';
 import { convertToArabicDigits } from './readings/numbers';
 import { findSpans } from './segmentation/find-spans';
-import { mergeNames, NAME_SENSE_KEY } from './segmentation/names';
+import { findNameSenseIndex, mergeNames } from './segmentation/names';
 import { normalizeText } from './text/normalize';
 import type { Token } from './token';
 
@@ -24,20 +24,17 @@ export function tokenize(typedText: string, lexicon: Lexicon): Token[] {
   if (text === '' && typedText !== '') {
     return [{ kind: 'text', surface: typedText, word: '', entry: null, senseIndex: 0, ipa: null }];
   }
-  const spans = findSpans(text, lexicon);
-  mergeNames(spans, text, lexicon);
+  const spans = mergeNames(findSpans(text, lexicon), text, lexicon);
   return spans.map((span) => {
     const { kind, start, end } = span;
     const entry = span.entry && kind === 'word' ? resolveSpelling(span.entry, lexicon) : span.entry;
     const spelling = entry?.thai ?? text.slice(start, end);
-    const nameSenseIndex =
-      kind === 'name' && entry?.senses.findIndex(({ key }) => key === NAME_SENSE_KEY);
     return {
       kind,
       surface: typedText.slice(typedOffsets[start], typedOffsets[end]),
       word: kind === 'number' ? convertToArabicDigits(spelling) : spelling,
       entry,
-      senseIndex: Math.max(0, nameSenseIndex || 0),
+      senseIndex: kind === 'name' ? Math.max(0, findNameSenseIndex(entry)) : 0,
       ipa: null,
     };
   });

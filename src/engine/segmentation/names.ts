@@ -1,4 +1,5 @@
 import type { Entry, PartOfSpeech } from '../dictionary/entry';
+import type { HeadwordMatch } from '../dictionary/headword-index';
 import type { Lexicon } from '../dictionary/lexicon';
 import { isClusterBoundary } from '../text/clusters';
 import type { Span } from './span';
@@ -8,6 +9,8 @@ export const NAME_SENSE_KEY = 'name';
 
 const MAX_GIVEN_NAME_LENGTH = 14;
 const MAX_SURNAME_LENGTH = 22;
+/** The most letters of a name that can form another headword with its title, as ก in นายก. */
+const MAX_ABSORBED_LETTER_COUNT = 2;
 const MAX_RARE_FREQUENCY = 8;
 const FUNCTION_WORD_FREQUENCY = 13;
 
@@ -22,8 +25,11 @@ function getSentenceWordFrequency(pos: PartOfSpeech, isPolysyllabic: boolean): n
   return 10;
 }
 
-const isListedName = (entry: Entry | null) =>
-  entry?.senses.some(({ key }) => key === NAME_SENSE_KEY);
+/** Returns -1 when `entry` has no sense that is a personal name. */
+export const findNameSenseIndex = (entry: Entry | null) =>
+  entry?.senses.findIndex(({ key }) => key === NAME_SENSE_KEY) ?? -1;
+
+const isListedName = (entry: Entry | null) => findNameSenseIndex(entry) !== -1;
 const isRareWord = ({ entry }: Span) =>
   isListedName(entry) || (entry?.frequency ?? 0) <= MAX_RARE_FREQUENCY;
 const isNoun = ({ senses }: Entry) => senses[0].pos === 'noun';
@@ -31,25 +37,36 @@ const isThaiWord = (span: Span | undefined) => span?.kind === 'word' || span?.ki
 const getLength = (spans: Span[]) => (spans.at(-1)?.end ?? 0) - (spans[0]?.start ?? 0);
 
 class NameMerger {
+  private readonly mergedSpans: Span[] = [];
+  /** The index of the first of `spans` that `mergedSpans` does not cover. */
+  private nextIndex = 0;
+
   constructor(
     private readonly spans: Span[],
     private readonly text: string,
     private readonly lexicon: Lexicon,
   ) {}
 
-  mergeNameAfter(index: number): void {
-    const title = this.spans[index];
-    const next = this.spans[index + 1];
-    if (
-      this.isInClass(title, '@kinship-title') &&
-      next &&
-      (next.kind === 'unknown' || isListedName(next.entry))
-    ) {
-      this.replaceByName([next]);
+  mergeSpans(): Span[] {
+    const titles = this.lexicon.rules.getWords('@title|@kinship-title');
+    while (this.nextIndex < this.spans.length) {
+      const span = this.separateTitle(this.nextIndex) ?? this.spans[this.nextIndex++]!;
+      this.mergedSpans.push(span);
+      if (titles.has(span.entry?.thai ?? '')) this.mergeNameAfter(span);
+    }
+    return this.mergedSpans;
+  }
+
+  private mergeNameAfter(title: Span): void {
+    const next = this.spans[this.nextIndex];
+    const isNickname = next && (next.kind === 'unknown' || isListedName(next.entry));
+    if (isNickname && this.isInClass(title, '@kinship-title')) {
+      this.appendName(this.nextIndex, 1);
+      return;
     }
     if (!this.isInClass(title, '@title')) return;
 
-    const nameIndex = this.skipSpace(index + 1);
+    const nameIndex = this.skipSpace(this.nextIndex);
     const givenName = this.findGivenName(nameIndex);
     if (givenName.length === 0) return;
     const nameEndIndex = nameIndex + givenName.length;
@@ -61,12 +78,25 @@ class NameMerger {
       !givenName.some(isRareWord) &&
       surname.length === 0;
     if (isSentence) return;
-    this.replaceByName(givenName);
-    if (surname.length > 0) this.replaceByName(surname);
+    this.appendName(nameIndex, givenName.length);
+    if (surname.length > 0) this.appendName(surnameIndex, surname.length);
   }
 
   private isInClass(span: Span | undefined, wordClass: string): boolean {
     return this.lexicon.rules.getWords(wordClass).has(span?.entry?.thai ?? '');
+  }
+
+  /** Returns the longest title that starts at index `start` of the text. */
+  private findTitleAt(start: number): HeadwordMatch | undefined {
+    const titles = this.lexicon.rules.getWords('@title');
+    return this.lexicon
+      .findHeadwordsAt(this.text, start)
+      .findLast(({ entryId }) => titles.has(this.lexicon.getEntry(entryId).thai));
+  }
+
+  private startsWithAbbreviatedTitle(span: Span | undefined): boolean {
+    const title = span && this.findTitleAt(span.start);
+    return title !== undefined && this.text[title.end - 1] === '.';
   }
 
   private isSentenceWord(span: Span): boolean {
@@ -81,8 +111,10 @@ class NameMerger {
     return /[ \u00A0]/.test(this.text.charAt(this.spans[index]?.start ?? -1)) ? index + 1 : index;
   }
 
-  /** Returns the adjacent words from `index` on, up to the first that passes `maxLength`. */
+  /** Returns the adjacent words from `index` on, up to the first that exceeds `maxLength`. */
   private getRun(index: number, maxLength: number): Span[] {
+    // Titles are often stacked, as in ศ.นพ., and only the last one precedes the name.
+    if (this.startsWithAbbreviatedTitle(this.spans[index])) return [];
     const run: Span[] = [];
     while (getLength(run) <= maxLength) {
       const span = this.spans[index + run.length];
@@ -134,50 +166,41 @@ class NameMerger {
     return this.findName(index, MAX_SURNAME_LENGTH, isTolerated);
   }
 
-  private replaceByName(name: Span[]): void {
-    const { start } = name[0]!;
-    const { end } = name.at(-1)!;
+  /** Appends any space before `index`, and then `spanCount` spans from `index` on as one name. */
+  private appendName(index: number, spanCount: number): void {
+    const { start } = this.spans[index]!;
+    const { end } = this.spans[index + spanCount - 1]!;
     const entry = this.lexicon.findEntry(this.text.slice(start, end));
-    this.spans.splice(this.spans.indexOf(name[0]!), name.length, {
-      kind: 'name',
-      start,
-      end,
-      entry,
-    });
+    const spaces = this.spans.slice(this.nextIndex, index);
+    this.mergedSpans.push(...spaces, { kind: 'name', start, end, entry });
+    this.nextIndex = index + spanCount;
   }
 
-  /** The segmenter can put a name's first letters into its title: นายก|ฤษฎา for นาย|กฤษฎา. */
-  separateTitle(index: number): void {
+  /**
+   * The segmenter can put a name's first letters into its title: นายก|ฤษฎา for นาย|กฤษฎา.
+   * Returns such a title, or null, and leaves the remaining letters at `index`.
+   */
+  private separateTitle(index: number): Span | null {
     const span = this.spans[index]!;
     const next = this.spans[index + 1];
-    if (span.kind !== 'unknown' && next?.kind !== 'unknown') return;
-    const match = this.lexicon
-      .findHeadwordsAt(this.text, span.start)
-      .findLast(({ entryId }) =>
-        this.lexicon.rules.getWords('@title').has(this.lexicon.getEntry(entryId).thai),
-      );
-    if (!match || !isClusterBoundary(this.text, match.end) || match.end >= span.end) return;
-    if (span.entry && span.end - match.end > 2) return;
-    this.spans.splice(
-      index,
-      1,
-      {
-        kind: 'word',
-        start: span.start,
-        end: match.end,
-        entry: this.lexicon.getEntry(match.entryId),
-      },
-      { kind: 'unknown', start: match.end, end: span.end, entry: null },
-    );
+    if (span.kind !== 'unknown' && next?.kind !== 'unknown') return null;
+    const match = this.findTitleAt(span.start);
+    if (!match || !isClusterBoundary(this.text, match.end) || match.end >= span.end) return null;
+    if (span.entry && span.end - match.end > MAX_ABSORBED_LETTER_COUNT) return null;
+    const nextTitle = this.findTitleAt(match.end);
+    this.spans[index] =
+      nextTitle?.end === span.end
+        ? this.createWordSpan(match.end, nextTitle)
+        : { kind: 'unknown', start: match.end, end: span.end, entry: null };
+    return this.createWordSpan(span.start, match);
+  }
+
+  private createWordSpan(start: number, { entryId, end }: HeadwordMatch): Span {
+    return { kind: 'word', start, end, entry: this.lexicon.getEntry(entryId) };
   }
 }
 
-/** Merges the words of each personal name that follows a title. It changes `spans` in place. */
-export function mergeNames(spans: Span[], text: string, lexicon: Lexicon): void {
-  const merger = new NameMerger(spans, text, lexicon);
-  const titles = lexicon.rules.getWords('@title|@kinship-title');
-  for (let index = 0; index < spans.length; index++) {
-    merger.separateTitle(index);
-    if (titles.has(spans[index]!.entry?.thai ?? '')) merger.mergeNameAfter(index);
-  }
+/** Returns `spans` with the words of each personal name that follows a title merged. */
+export function mergeNames(spans: Span[], text: string, lexicon: Lexicon): Span[] {
+  return new NameMerger([...spans], text, lexicon).mergeSpans();
 }
