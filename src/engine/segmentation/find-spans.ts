@@ -16,7 +16,7 @@ const RUN = new RegExp(
   ].join('|'),
   'g',
 );
-/** A symbol, or one letter alone or repeated, as in a list marker or a slip of the finger. */
+/** A symbol, or one letter alone or repeated, as in a list marker or a typing error. */
 const NON_WORD = /^(?:[.ฯ]|([ก-ฮ])\1*[.์]?)$/;
 
 function getKind(spelling: string, entry: Entry | null): TokenKind {
@@ -48,14 +48,13 @@ function findThaiSpans(run: string, offset: number, lexicon: Lexicon): Span[] {
 export function findSpans(text: string, lexicon: Lexicon): Span[] {
   const spans: Span[] = [];
   for (const { 0: run, 1: thaiRun, 2: digits, index } of text.matchAll(RUN)) {
-    if (thaiRun) spans.push(...findThaiSpans(run, index, lexicon));
-    else
-      spans.push({
-        kind: digits ? 'number' : 'text',
-        start: index,
-        end: index + run.length,
-        entry: null,
-      });
+    if (thaiRun) {
+      // A long run has more spans than a call can take as spread arguments.
+      for (const span of findThaiSpans(run, index, lexicon)) spans.push(span);
+    } else {
+      const kind = digits ? 'number' : 'text';
+      spans.push({ kind, start: index, end: index + run.length, entry: null });
+    }
   }
   return spans;
 }

@@ -5,6 +5,7 @@ test.each([
   ['a soft hyphen', 'มหา\u00ADชน', 'มหาชน'],
   ['sara am as ring, tone, aa', 'น\u0E4D\u0E49\u0E32', 'น้ำ'],
   ['sara am as tone, ring, aa', 'น\u0E49\u0E4D\u0E32', 'น้ำ'],
+  ['sara am with a repeated ring', 'น\u0E4D\u0E4D\u0E49\u0E32', 'น้ำ'],
   ['sara am that lost its ring in a PDF', 'ท \u0E32งาน', 'ทำงาน'],
   ['a tone mark after sara am', 'น\u0E33\u0E49', 'น้ำ'],
   ['two sara e', '\u0E40\u0E40มว', 'แมว'],

@@ -39,7 +39,7 @@ function normalizeCluster(cluster: string): string {
     .replace(/^([่-๋]?) า/, '$1ำ')
     .replace(/[^ก-๎]/g, '');
   if (!'ฤฦ'.includes(consonant)) dependents = dependents.replaceAll('ๅ', 'า');
-  if (/ํ.*า|ำ/.test(dependents)) dependents = dependents.replace(/[ํา]/g, 'ำ');
+  if (/ํ[^ํ]*า|ำ/.test(dependents)) dependents = dependents.replace(/[ํา]/g, 'ำ');
   const marks = [...new Set(dependents)];
   return consonant + marks.sort((left, right) => getMarkRank(left) - getMarkRank(right)).join('');
 }
