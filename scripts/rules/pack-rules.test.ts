@@ -47,14 +47,14 @@ function packRows(rows: Rows) {
   return packRules(dataDirectory, ENTRIES);
 }
 
-test('files a sense rule under each of its headwords', () => {
+test('indexes a sense rule by each of its headwords', () => {
   expect(packRows({ senseRows: ['ถูก โดน\tpassive\t_ verb'] }).senseRules).toEqual({
     ถูก: [['passive', '_ verb']],
     โดน: [['passive', '_ verb']],
   });
 });
 
-test('files a grammar rule under each word of its anchor, except the excluded ones', () => {
+test('indexes a grammar rule by each word of its anchor, except the excluded ones', () => {
   const { grammarRules } = packRows({
     classRows: ['marker\tถูก:passive โดน'],
     grammarRows: ['passive\t[@marker|!ดี] verb'],

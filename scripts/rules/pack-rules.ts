@@ -70,7 +70,7 @@ function checkPattern(pattern: string, compiler: TermTestCompiler, entries: Entr
   }
 }
 
-/** A grammar rule is filed under each word, part of speech or token kind that its anchor names. */
+/** A grammar rule is indexed by each word, part of speech or token kind that its anchor names. */
 function getAnchorKey(atom: string): string {
   if (/^(any$|[_%:])/.test(atom)) throw new Error(`the anchor "${atom}" is too general`);
   return atom === 'year' ? 'number' : atom.replace(/:.*/, '');

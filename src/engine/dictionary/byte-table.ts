@@ -13,7 +13,7 @@ export function packByteTable(items: (Uint8Array | string)[]): Uint8Array {
   return table;
 }
 
-/** Reads the output of packByteTable. An item is decoded only when it is read, so loading is instant. */
+/** Reads the output of packByteTable. Loading decodes no item; each is decoded when it is read. */
 export class ByteTable {
   readonly itemCount: number;
   /** Item N spans offsets[N] to offsets[N + 1]. */

@@ -1,7 +1,7 @@
 /** ก to ๎ map to 1 to 78. Symbol 0 is a word's start or end. */
 const SYMBOL_COUNT = 79;
 const THAI_BLOCK_START = 0x0e00;
-export const WORD_EDGE = 0;
+export const WORD_BOUNDARY = 0;
 
 /** A cost is stored in one byte, in steps of 1 / COST_STEPS. */
 const COST_STEPS = 10;
@@ -26,9 +26,9 @@ export function trainSpellingModel(words: string[]): Uint8Array {
     Array<number>(SYMBOL_COUNT).fill(SMOOTHING_COUNT),
   );
   for (const word of words.filter((candidate) => !candidate.includes('.'))) {
-    let previous = WORD_EDGE;
+    let previous = WORD_BOUNDARY;
     for (let index = 0; index <= word.length; index++) {
-      const symbol = index < word.length ? getLetterSymbol(word, index) : WORD_EDGE;
+      const symbol = index < word.length ? getLetterSymbol(word, index) : WORD_BOUNDARY;
       countRows[previous]![symbol]! += 1;
       previous = symbol;
     }

@@ -1,6 +1,6 @@
 import { getOrCreate } from '../cache';
 
-export const TONES = ['mid', 'low', 'falling', 'high', 'rising'] as const;
+const TONES = ['mid', 'low', 'falling', 'high', 'rising'] as const;
 
 export type Tone = (typeof TONES)[number];
 

@@ -5,7 +5,7 @@ import { selectSenses } from './select-senses';
 import type { TermTest } from './term-tests';
 import { expandTerm, type Term } from './terms';
 
-export const MAX_GRAMMAR_POINT_COUNT = 5;
+const MAX_GRAMMAR_POINT_COUNT = 5;
 
 export interface GrammarPoint {
   ruleId: string;

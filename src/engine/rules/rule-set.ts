@@ -25,7 +25,7 @@ function findSenseIndex({ senses }: Entry, sense: string): number {
   return keyIndex === -1 ? senses.findIndex(({ pos }) => partsOfSpeech.includes(pos)) : keyIndex;
 }
 
-/** Returns the keys under which the grammar rules for a term may be filed. */
+/** Returns the keys under which the grammar rules for a term may be indexed. */
 function getAnchorKeys(features: Features): string[] {
   const { word, standardWord, parts, kind, pos } = features;
   const partKeys = [`${parts[0] ?? ''}-`, `-${getLastPart(features) ?? ''}`];

@@ -2,10 +2,10 @@ import { matchPattern } from './match-pattern';
 import type { RuleSet, SenseRule } from './rule-set';
 import type { Term } from './terms';
 
-/** A word is selected again when one of this many following words has left its commonest sense. */
+/** A sense is selected again when one of this many following words has a `senseIndex` above 0. */
 const REVISION_DISTANCE = 3;
 
-function findSenseIndex(terms: Term[], index: number, senseRules: SenseRule[]): number {
+function matchSenseRules(terms: Term[], index: number, senseRules: SenseRule[]): number {
   for (const { pattern, senseIndex } of senseRules) {
     if (matchPattern(pattern, terms, index)) return senseIndex;
   }
@@ -16,7 +16,7 @@ function selectSense(terms: Term[], index: number, rules: RuleSet): void {
   const term = terms[index]!;
   const { token } = term;
   if (token.kind !== 'word' || !token.entry || token.entry.senses.length === 1) return;
-  const senseIndex = findSenseIndex(terms, index, rules.getSenseRules(token.entry));
+  const senseIndex = matchSenseRules(terms, index, rules.getSenseRules(token.entry));
   if (senseIndex === token.senseIndex) return;
   token.senseIndex = senseIndex;
   term.features = rules.featureCache.getFeatures(token);

@@ -14,7 +14,7 @@ export interface Term {
   features: Features;
 }
 
-const CLAUSE_INITIAL_PARTS: PartOfSpeech[] = ['noun', 'pronoun', 'conjunction'];
+const CLAUSE_INITIAL_PARTS_OF_SPEECH: PartOfSpeech[] = ['noun', 'pronoun', 'conjunction'];
 
 const isForeignWord = ({ kind, word }: Token) =>
   kind === 'text' && /[\p{L}]{2}|[A-Za-z]/u.test(word);
@@ -37,7 +37,7 @@ function isInnerSpace(previous: Term, token: Token): boolean {
   if (partOfSpeech === 'conjunction') return false;
   if (previous.token.word.endsWith('ๆ')) {
     // A space always follows ๆ, so only the words on both sides tell whether the clause goes on.
-    const isClauseIncomplete = CLAUSE_INITIAL_PARTS.includes(previous.features.pos);
+    const isClauseIncomplete = CLAUSE_INITIAL_PARTS_OF_SPEECH.includes(previous.features.pos);
     return isClauseIncomplete || partOfSpeech === 'particle' || partOfSpeech === 'preposition';
   }
   return isSpacedInClause(previous.token) || isSpacedInClause(token);

@@ -1,6 +1,6 @@
 import type { HeadwordMatch } from '../dictionary/headword-index';
 import type { Lexicon } from '../dictionary/lexicon';
-import { getLetterSymbol, WORD_EDGE } from '../dictionary/spelling-model';
+import { getLetterSymbol, WORD_BOUNDARY } from '../dictionary/spelling-model';
 import { findPossibleBoundaries } from './boundaries';
 import { Lattice, type Segment } from './lattice';
 import { findStretchedWords } from './stretched-words';
@@ -131,7 +131,7 @@ class RunSegmenter {
     if (unknownWord.cost < Infinity) {
       unknownWord.cost += spellingModel.getCost(getLetterSymbol(text, index - 1), symbol);
     }
-    const newWordCost = COSTS.unknownWord + spellingModel.getCost(WORD_EDGE, symbol);
+    const newWordCost = COSTS.unknownWord + spellingModel.getCost(WORD_BOUNDARY, symbol);
     if (
       lattice.getCost(index) + newWordCost <
       lattice.getCost(unknownWord.start) + unknownWord.cost
@@ -140,7 +140,7 @@ class RunSegmenter {
       unknownWord.cost = newWordCost;
     }
     unknownWord.cost += containedWordCost;
-    const endCost = spellingModel.getCost(symbol, WORD_EDGE);
+    const endCost = spellingModel.getCost(symbol, WORD_BOUNDARY);
     lattice.addSegment(unknownWord.start, index + 1, null, unknownWord.cost + endCost);
   }
 }

@@ -36,6 +36,8 @@ interface Onset {
 const COSTS = {
   syllable: 1,
   unwrittenA: 0.9,
+  /** Breaks the tie with the same two letters read as unrelated syllables. */
+  leadingSyllable: -0.01,
   finalUnwrittenA: 3,
   unwrittenO: 0.7,
   /** เ-C-C, where the vowel more often belongs to the second consonant, as in แสดง. */
@@ -52,7 +54,7 @@ const DOUBLED_CONSONANT = /^(?:(.)\1|[ตทฏฑ][ถธฐฒ]|คฆ|ชฌ|
 /** From the letter before the final to the end of a word whose last letters are silent: จักร, ชาติ, เหตุ, พุทธ. */
 const SILENT_ENDING = /^(?:ั[กค]ร|[ัิ-ู][ตทชป]ร|าตร|[าัยู][ตธม]ิ|[าห]ตุ|.ทธิ?|.[ตฏษ][ถฐ]|.ฒิ)$/;
 
-export function createUnwrittenSyllable(onset: string, letter: string): Syllable {
+function createUnwrittenSyllable(onset: string, letter: string): Syllable {
   const rhyme = { vowel: 'a', isLong: false, coda: '' };
   return { onset, ...rhyme, tone: getTone(getConsonantClass(letter), undefined, rhyme) };
 }
@@ -78,7 +80,7 @@ function findOnsets(letters: string, start: number): Onset[] {
     sound: secondSound,
     consonantClass: lendsClass ? consonantClass : getConsonantClass(second),
     leadingSyllables: [createUnwrittenSyllable(sound, first)],
-    cost: COSTS.syllable + COSTS.unwrittenA - 0.01,
+    cost: COSTS.syllable + COSTS.unwrittenA + COSTS.leadingSyllable,
   };
   return [single, withLeadingSyllable];
 }
@@ -104,23 +106,23 @@ function createSyllable(
   return { onset: onset.sound, ...rhyme, tone: getTone(onset.consonantClass, toneMark, rhyme) };
 }
 
-/** Returns the ways to read the final letter at index `start`, after `syllable`. */
-function readFinalLetter(letters: string, start: number): Candidate[] {
+/** Reads the final letter at index `start`. `syllables` holds its linking syllable, if any. */
+function readFinalLetter(letters: string, start: number): Candidate {
   const letter = letters.charAt(start);
   const rest = letters.slice(start, start + 4);
   const cost = NATIVE_FINALS.includes(letter) ? 0 : COSTS.indicFinal;
   if (SILENT_ENDING.test(letters.slice(start - 1, start + 4))) {
-    return [{ end: start + rest.length, syllables: [], cost: cost + COSTS.silentLetter }];
+    return { end: start + rest.length, syllables: [], cost: cost + COSTS.silentLetter };
   }
   const isLinking =
     LINKING_FINALS.includes(letter) &&
     /^.[ก-ฮเ-ไ]/.test(rest) &&
     !DOUBLED_CONSONANT.test(rest.replace(/[เ-ไ]/, ''));
-  if (!isLinking) return [{ end: start + 1, syllables: [], cost }];
+  if (!isLinking) return { end: start + 1, syllables: [], cost };
   const hasCluster = /^[ตท]ร[ก-ฮเ-ไ]/.test(rest);
   const onset = hasCluster ? CLUSTER_SOUNDS[rest.slice(0, 2)]! : ONSET_SOUNDS[letter]!;
   const syllables = [createUnwrittenSyllable(onset, letter)];
-  return [{ end: start + (hasCluster ? 2 : 1), syllables, cost: cost + COSTS.syllable }];
+  return { end: start + (hasCluster ? 2 : 1), syllables, cost: cost + COSTS.syllable };
 }
 
 function* readRhymes(
@@ -144,10 +146,9 @@ function* readRhymes(
     const coda = CODA_SOUNDS[letters.charAt(end)];
     if (spelling.finalLetter === 'never' || !coda || toneMarks[end]) continue;
     if (!isValidCoda(spelling.vowel, coda) || (spelling.suffix === 'ั' && coda === 'w')) continue;
-    for (const final of readFinalLetter(letters, end)) {
-      const syllables = [...createSyllables(coda), ...final.syllables];
-      yield { end: final.end, syllables, cost: cost + final.cost };
-    }
+    const final = readFinalLetter(letters, end);
+    const syllables = [...createSyllables(coda), ...final.syllables];
+    yield { end: final.end, syllables, cost: cost + final.cost };
   }
 }
 
