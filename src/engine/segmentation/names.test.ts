@@ -51,3 +51,8 @@ test.each(['ศ.นพ.', 'ผศ.นพ.', 'ศ.ดร.นพ.', 'พล.ต.�
 test('the title of the next person is not a surname', async () => {
   expect(await listNames('นายสมชาย นพ.ธีรวัฒน์')).toEqual(['สมชาย', 'ธีรวัฒน์']);
 });
+
+test('ฯ stays with the title that it shortens', async () => {
+  const { tokens } = await analyzeText('นางสาวฯเกล็อฟซ์');
+  expect(tokens.map(({ surface }) => surface)).toEqual(['นางสาวฯ', 'เกล็อฟซ์']);
+});

@@ -187,6 +187,7 @@ class NameMerger {
     const match = this.findTitleAt(span.start);
     if (!match || !isClusterBoundary(this.text, match.end) || match.end >= span.end) return null;
     if (span.entry && span.end - match.end > MAX_ABSORBED_LETTER_COUNT) return null;
+    if (this.text[match.end] === 'ฯ') return null;
     const nextTitle = this.findTitleAt(match.end);
     this.spans[index] =
       nextTitle?.end === span.end
