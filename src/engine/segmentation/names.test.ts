@@ -41,7 +41,7 @@ test('each of several names keeps its own words', async () => {
   ]);
 });
 
-test.each(['ศ.นพ.', 'ผศ.นพ.', 'ศ.ดร.นพ.', 'พล.ต.อ.นพ.', 'พ.ท.ร.ท.'])(
+test.each(['รศ.ดร.', 'ศ.นพ.', 'ผศ.นพ.', 'ศ.ดร.นพ.', 'พล.ต.อ.นพ.', 'พ.ท.ร.ท.'])(
   'the stacked titles %s are not part of the name',
   async (titles) => {
     expect(await listNames(`${titles}สมชาย ทองมณี`)).toEqual(['สมชาย', 'ทองมณี']);
