@@ -25,10 +25,10 @@ function getKind(spelling: string, entry: Entry | null): TokenKind {
   return NON_WORD.test(spelling) ? 'text' : 'unknown';
 }
 
-/** ฯ belongs to the word that it shortens, and ๆๆ is one mark. */
+/** ฯ belongs to the word that it shortens, and ๆ after ๆ, or after a word such as จริงๆ, adds nothing. */
 function continuesSpan(previous: Span, kind: TokenKind, spelling: string): boolean {
   if (spelling === 'ฯ') return previous.kind === 'word' || previous.kind === 'unknown';
-  return kind === 'repetition' && previous.kind === 'repetition';
+  return kind === 'repetition' && (previous.entry?.thai.endsWith('ๆ') ?? false);
 }
 
 function findThaiSpans(run: string, offset: number, lexicon: Lexicon): Span[] {

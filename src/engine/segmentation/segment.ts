@@ -12,12 +12,14 @@ const COSTS = {
   /** Added to the spelling model's cost of the letters. */
   unknownWord: 3.2,
   unknownAbbreviation: 10,
+  /** For each further group of several letters, which is more often an abbreviation of its own. */
+  abbreviationGroup: 5,
   symbol: 3,
   missingFinalDot: 2,
   /** มากกก */
   stretchedLetter: 2,
-  /** มากก, where the extra letter more often starts the next word. */
-  doubledLetter: 3.5,
+  /** มากก inside a run, where the extra letter more often starts the next word. */
+  doubledLetter: 4.5,
   /** ร้ออออน, where the letters may also belong to two words, as in รอออก. */
   stretchedInnerLetter: 3.5,
 };
@@ -102,15 +104,19 @@ class RunSegmenter {
     if (repetitionEnd === end || isSymbol(text[end - 1])) return;
     // The last of the repeated letters may start the next word.
     for (const stretchedEnd of [repetitionEnd, repetitionEnd - 1]) {
-      const extraCost = stretchedEnd === end + 1 ? COSTS.doubledLetter : COSTS.stretchedLetter;
+      const mayStartNextWord = stretchedEnd === end + 1 && stretchedEnd < text.length;
+      const extraCost = mayStartNextWord ? COSTS.doubledLetter : COSTS.stretchedLetter;
       lattice.addSegment(start, stretchedEnd, entryId, cost + extraCost);
     }
   }
 
   private addUnknownAbbreviation(start: number): void {
     UNKNOWN_ABBREVIATION.lastIndex = start;
-    if (!UNKNOWN_ABBREVIATION.test(this.text)) return;
-    this.lattice.addSegment(start, UNKNOWN_ABBREVIATION.lastIndex, null, COSTS.unknownAbbreviation);
+    const abbreviation = UNKNOWN_ABBREVIATION.exec(this.text)?.[0];
+    if (!abbreviation) return;
+    const groupCount = abbreviation.match(/\.[ก-ฮ]{2}/g)?.length ?? 0;
+    const cost = COSTS.unknownAbbreviation + groupCount * COSTS.abbreviationGroup;
+    this.lattice.addSegment(start, start + abbreviation.length, null, cost);
   }
 
   private getContainedWordCost(start: number, matches: HeadwordMatch[]): number {

@@ -41,7 +41,7 @@ export function getVisibleBox(lines: Box[], { width, height }: Size): Box | null
 }
 
 /** Prefers below the selection, then above the system menu, then beside the selection. */
-export function placeButton(selection: Box, button: Size, viewport: Size) {
+export function computeButtonPlacement(selection: Box, button: Size, viewport: Size) {
   const maxLeft = viewport.width - button.width - EDGE_MARGIN;
   const maxTop = viewport.height - button.height - EDGE_MARGIN;
   // iOS shows its menu above the selection, or below it when there is no room above.
@@ -65,7 +65,7 @@ type PanelPlacement = { maxHeight: number } & (
   | { kind: 'popover'; left: number; width: number; edge: 'top' | 'bottom'; offset: number }
 );
 
-function placePopover(selection: Box, { width, height }: Size): PanelPlacement {
+function computePopoverPlacement(selection: Box, { width, height }: Size): PanelPlacement {
   const centeredLeft = (selection.left + selection.right - POPOVER_WIDTH) / 2;
   const spaceAbove = selection.top;
   const spaceBelow = height - selection.bottom;
@@ -82,10 +82,10 @@ function placePopover(selection: Box, { width, height }: Size): PanelPlacement {
 }
 
 /** The sheet stops below the selection when that leaves it enough room. */
-export function placePanel(selection: Box | null, viewport: Size): PanelPlacement {
+export function computePanelPlacement(selection: Box | null, viewport: Size): PanelPlacement {
   const { width, height } = viewport;
   if (selection && width >= POPOVER_MIN_VIEWPORT.width && height >= POPOVER_MIN_VIEWPORT.height) {
-    return placePopover(selection, viewport);
+    return computePopoverPlacement(selection, viewport);
   }
   if (height * SHEET_MAX_RATIO < SHEET_MIN_HEIGHT)
     return { kind: 'sheet', maxHeight: height - EDGE_MARGIN };

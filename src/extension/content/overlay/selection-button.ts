@@ -6,7 +6,7 @@ import {
 import type { GetLabel } from '../services';
 import { createButton, createElement } from './dom';
 import { Overlay } from './overlay';
-import { getVisibleBox, placeButton } from './placement';
+import { getVisibleBox, computeButtonPlacement } from './placement';
 
 /** On iOS a tap clears the selection before it activates the button, so hiding waits. */
 const HIDE_DELAY_MS = 300;
@@ -94,7 +94,7 @@ export class SelectionButton {
     button.hidden = !selectionBox;
     if (!selectionBox) return;
     const buttonSize = { width: button.offsetWidth, height: button.offsetHeight };
-    const { left, top } = placeButton(selectionBox, buttonSize, viewport);
+    const { left, top } = computeButtonPlacement(selectionBox, buttonSize, viewport);
     Object.assign(button.style, { left: `${left}px`, top: `${top}px` });
   }
 

@@ -1,5 +1,5 @@
 import { Overlay } from '../overlay/overlay';
-import { getVisibleBox, placePanel } from '../overlay/placement';
+import { getVisibleBox, computePanelPlacement } from '../overlay/placement';
 import type { PanelModel } from '../panel-model';
 import { getFocusedElement } from '../selection/flat-tree';
 import { highlightRanges } from '../selection/highlight';
@@ -16,7 +16,7 @@ export class Panel {
   private readonly previousFocus = getFocusedElement();
   /** For each open word, the `data-key` of the control that opened it. */
   private readonly openerKeys: (string | undefined)[] = [];
-  private placedSize = { width: 0, height: 0 };
+  private viewportSize = { width: 0, height: 0 };
 
   /** `source` is null for a selection in another frame. */
   constructor(
@@ -79,11 +79,11 @@ export class Panel {
   /** The panel keeps its position while the page scrolls, and moves when the viewport resizes. */
   private updatePlacement(): void {
     const size = this.overlay.getSize();
-    const { width, height } = this.placedSize;
+    const { width, height } = this.viewportSize;
     if (Math.abs(size.width - width) < 1 && Math.abs(size.height - height) < 1) return;
-    this.placedSize = size;
+    this.viewportSize = size;
     const lines = this.source ? this.overlay.convertRects(getSelectionRects(this.source)) : [];
-    const placement = placePanel(getVisibleBox(lines, size), size);
+    const placement = computePanelPlacement(getVisibleBox(lines, size), size);
     const { style, dataset } = this.view.element;
     dataset.kind = placement.kind;
     style.cssText = `--max-height:${placement.maxHeight}px`;
