@@ -19,7 +19,7 @@ const COSTS = {
   /** มากกก */
   stretchedLetter: 2,
   /** มากก inside a run, where the extra letter more often starts the next word. */
-  doubledLetter: 4.5,
+  doubledLetter: 3.9,
   /** ร้ออออน, where the letters may also belong to two words, as in รอออก. */
   stretchedInnerLetter: 3.5,
 };
